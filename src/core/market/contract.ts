@@ -1,6 +1,8 @@
 /** The HTTP contract of `/rates` and `/prices`, shared by the backend and the app's client. */
 import * as z from 'zod';
 
+import { currencySchema, timestampSchema } from '../records/fields';
+
 export const MAX_SYMBOLS_PER_REQUEST = 100;
 
 /**
@@ -9,17 +11,15 @@ export const MAX_SYMBOLS_PER_REQUEST = 100;
  */
 export const UNKNOWN_SYMBOLS_HEADER = 'unknown-symbols';
 
-export const currencyCodeSchema = z.string().regex(/^[A-Z]{3}$/);
-
 export const sourceNameSchema = z.string().min(1).max(80);
 
 export const ratesResponseSchema = z.object({
-	base: currencyCodeSchema,
+	base: currencySchema,
 	/** When the source published the rates, not when the backend fetched them. */
-	asOf: z.iso.datetime(),
+	asOf: timestampSchema,
 	/** Units of each other currency per unit of `base`. */
 	rates: z
-		.record(currencyCodeSchema, z.number().positive())
+		.record(currencySchema, z.number().positive())
 		.refine((rates) => Object.keys(rates).length > 0, 'rates must not be empty'),
 });
 
@@ -28,8 +28,8 @@ const priceQuoteSchema = z.object({
 	symbol: z.string(),
 	/** Major units of `currency` per share or coin. */
 	price: z.number().positive(),
-	currency: currencyCodeSchema,
-	asOf: z.iso.datetime(),
+	currency: currencySchema,
+	asOf: timestampSchema,
 	source: sourceNameSchema,
 });
 
@@ -42,7 +42,7 @@ export type SymbolType = 'stock' | 'crypto';
 /** `ticker` is upper case and includes a stock's exchange, as in `VOD:LSE`. */
 export type ParsedSymbol = { type: SymbolType | undefined; ticker: string };
 
-const SYMBOL_TYPES: readonly SymbolType[] = ['stock', 'crypto'];
+export const SYMBOL_TYPES: readonly SymbolType[] = ['stock', 'crypto'];
 const CRYPTO_TICKER_PATTERN = /^[a-z\d][a-z\d.-]{0,19}$/i;
 const STOCK_TICKER_PATTERN = /^[a-z\d][a-z\d.-]{0,19}(:[a-z\d]{1,11})?$/i;
 
