@@ -1,0 +1,7 @@
+export const LOOPBACK_HOST = '127.0.0.1';
+
+export const DEV_BACKEND_PORT = 8787;
+export const DEV_STAND_IN_PORT = 8788;
+
+export const DEV_BACKEND_URL = `http://${LOOPBACK_HOST}:${DEV_BACKEND_PORT}`;
+export const DEV_STAND_IN_URL = `http://${LOOPBACK_HOST}:${DEV_STAND_IN_PORT}`;
