@@ -35,7 +35,7 @@ export function createLocalDate(day: Day, time: string = '00:00'): Date {
 }
 
 export function isValidDay(text: string): boolean {
-	return /^\d{4}-\d{2}-\d{2}$/.test(text) && serializeDay(dayjs.utc(text)) === text;
+	return /^\d{4}-\d{2}-\d{2}$/.test(text) && dayjs.utc(text).format('YYYY-MM-DD') === text;
 }
 
 export function addDays(day: Day, dayCount: number): Day {

@@ -1,0 +1,65 @@
+/**
+ * Brings the ledger to a date. Missed days get the fund they would have had at their midnight:
+ * a pool of 2100.00 left alone from 1 June has a fund of 84.00 on the 6th.
+ */
+import { addDays, getEarlierDay, listMonths, type Day } from '../calendar';
+import { requireMonths, updateHead, type ChangeContext, type Ledger } from '../ledger/ledger';
+import { postDueItems } from '../recurring/postings';
+import { freezeReserves } from '../recurring/reserves';
+import { freezeFunds } from './funds';
+import { getCurrentPeriod, getPeriodOfDay, savePeriod } from './periods';
+import { buildPeriodBudget, getIncomeTotal, getPartsBefore } from './pool';
+
+/** Advances to `targetDay`, or to the end of the period that contains tomorrow if that is earlier. */
+function advanceWithinPeriod(ledger: Ledger, targetDay: Day, context: ChangeContext): Ledger {
+	const firstDay = addDays(ledger.head.currentDay, 1);
+	const currentPeriod = getCurrentPeriod(ledger.head);
+	let next = ledger;
+	if (firstDay > currentPeriod.lastDay) {
+		next = freezeReserves(next, currentPeriod);
+		next = savePeriod(next, getPeriodOfDay(next.head, firstDay));
+	}
+	const lastDay = getEarlierDay(getPeriodOfDay(next.head, firstDay).lastDay, targetDay);
+	next = postDueItems(updateHead(next, { currentDay: lastDay }), lastDay, context);
+
+	const period = getCurrentPeriod(next.head);
+	if (period.state === 'closed') return next;
+	const budget = buildPeriodBudget(next, period);
+	if (next.head.setupState === 'unfunded' && getIncomeTotal(budget.opening) === 0) return next;
+	next = updateHead(next, { setupState: 'complete' });
+	return freezeFunds(next, period, { firstDay, lastDay }, (day) => getPartsBefore(budget, day));
+}
+
+/** Nothing is deleted: later days get their fund afresh when they are reached again. */
+function moveBack(ledger: Ledger, targetDay: Day): Ledger {
+	const { head } = ledger;
+	return updateHead(ledger, {
+		currentDay: targetDay,
+		lastOpenedDay: getEarlierDay(head.lastOpenedDay, targetDay),
+		setupState: head.setupState === 'open' ? 'complete' : head.setupState,
+		absences: head.absences.filter(({ lastDay }) => lastDay < targetDay),
+		periods: head.periods.map((period) =>
+			period.state === 'open' && period.lastDay >= targetDay
+				? { ...period, totals: undefined }
+				: period
+		),
+	});
+}
+
+/**
+ * Returns the same ledger when it is already at `targetDay`. A date before onboarding has no
+ * budget, so the ledger stays where it is until the clock is right again.
+ */
+export function advanceToDay(ledger: Ledger, targetDay: Day, context: ChangeContext): Ledger {
+	const { head } = ledger;
+	if (targetDay === head.currentDay || targetDay < head.settings.installDate) return ledger;
+	if (targetDay < head.currentDay) return moveBack(ledger, targetDay);
+
+	requireMonths(
+		ledger,
+		listMonths({ firstDay: getCurrentPeriod(head).firstDay, lastDay: targetDay })
+	);
+	let next = ledger;
+	while (next.head.currentDay < targetDay) next = advanceWithinPeriod(next, targetDay, context);
+	return next;
+}

@@ -1,0 +1,151 @@
+/**
+ * The pool is what a period has left for daily spending: income 3000.00, bills 900.00 and 40.00
+ * spent on earlier days leave 2060.00.
+ */
+import { isDayInRange, type Day } from '../calendar';
+import { listRecords, type Ledger } from '../ledger/ledger';
+import { checkMinor, type Minor } from '../money';
+import type { Period } from '../records/budget';
+import type { VaultMovement } from '../records/holdings';
+import type { Transaction, WalletMovement } from '../records/month';
+import { getItemAmountMain } from '../recurring/item-amount';
+import { getPeriodReserves } from '../recurring/reserves';
+import { listUnpostedDueDays } from '../recurring/schedule';
+import { listSpreadShares } from './spreads';
+
+const ZERO_PARTS = {
+	recurringIncome: 0,
+	extraIncome: 0,
+	spreadIncome: 0,
+	bills: 0,
+	/** Set aside for quarterly and yearly bills. */
+	reserved: 0,
+	/** Set aside in earlier periods and returned to this one. */
+	released: 0,
+	spreadCosts: 0,
+	/** Signed. */
+	startingBalance: 0,
+	/** Signed: corrections, carried leftovers and wallet transfers. */
+	adjustments: 0,
+	deposits: 0,
+	/** Everyday expenses, net of refunds. */
+	spent: 0,
+};
+
+export type PoolParts = Record<keyof typeof ZERO_PARTS, Minor>;
+
+const PART_NAMES = Object.keys(ZERO_PARTS) as (keyof PoolParts)[];
+
+export type PeriodBudget = {
+	period: Period;
+	/** What counts from the period's first day. */
+	opening: PoolParts;
+	/** What is dated on each day, and reaches the fund at the following midnight. */
+	partsByDay: Map<Day, PoolParts>;
+};
+
+export function getIncomeTotal(parts: PoolParts): Minor {
+	return parts.recurringIncome + parts.extraIncome + parts.spreadIncome;
+}
+
+export function getFixedTotal(parts: PoolParts): Minor {
+	return parts.bills + parts.reserved - parts.released + parts.spreadCosts;
+}
+
+export function getPool(parts: PoolParts): Minor {
+	const inflow = getIncomeTotal(parts) + parts.startingBalance + parts.adjustments;
+	return checkMinor(inflow - getFixedTotal(parts) - parts.deposits - parts.spent);
+}
+
+/** Whether the transaction is an everyday expense or refund, which counts against its day. */
+export function countsAgainstDay(transaction: Transaction): boolean {
+	const { kind, walletId, recurringId, spread, historyOnly } = transaction;
+	return kind !== 'income' && !walletId && !recurringId && !spread && !historyOnly;
+}
+
+/** Returns the amount for an expense, its negative for a refund, and zero for income. */
+export function getNetSpending({ kind, amountMain }: Transaction): Minor {
+	if (kind === 'income') return 0;
+	return kind === 'expense' ? amountMain : checkMinor(-amountMain);
+}
+
+export function getWalletMovementPoolEffect(movement: WalletMovement): Minor {
+	if (!movement.affectsBudget) return 0;
+	return movement.type === 'transferOut' ? movement.costMain : checkMinor(-movement.costMain);
+}
+
+export function isChargedToPool(movement: VaultMovement): boolean {
+	return movement.type === 'deposit' && !movement.closedPeriodId;
+}
+
+function buildOpeningParts({ head }: Ledger, period: Period): PoolParts {
+	const opening = { ...ZERO_PARTS, ...getPeriodReserves(head, period) };
+	for (const item of head.recurringItems) {
+		const dueCount = listUnpostedDueDays(item, period.lastDay).length;
+		if (dueCount === 0) continue;
+		const total = dueCount * (getItemAmountMain(head, item) ?? 0);
+		opening[item.kind === 'income' ? 'recurringIncome' : 'bills'] += total;
+	}
+	return opening;
+}
+
+export function buildPeriodBudget(ledger: Ledger, period: Period): PeriodBudget {
+	const opening = buildOpeningParts(ledger, period);
+	const partsByDay = new Map<Day, PoolParts>();
+
+	function getDayParts(day: Day): PoolParts {
+		if (day < period.firstDay) return opening;
+		const parts = partsByDay.get(day) ?? { ...ZERO_PARTS };
+		partsByDay.set(day, parts);
+		return parts;
+	}
+
+	for (const transaction of listRecords(ledger, 'transactions', period)) {
+		const { day, kind, amountMain } = transaction;
+		if (transaction.historyOnly) continue;
+		if (countsAgainstDay(transaction)) getDayParts(day).spent += getNetSpending(transaction);
+		else if (transaction.recurringId)
+			opening[kind === 'income' ? 'recurringIncome' : 'bills'] += amountMain;
+		else if (kind === 'income' && !transaction.spread)
+			getDayParts(day).extraIncome += amountMain;
+	}
+	for (const { day, kind, share } of listSpreadShares(ledger.head, period)) {
+		getDayParts(day)[kind === 'income' ? 'spreadIncome' : 'spreadCosts'] += share;
+	}
+	for (const { day, reason, amountMain } of listRecords(ledger, 'adjustments', period)) {
+		if (reason === 'startingBalance') opening.startingBalance += amountMain;
+		else getDayParts(day).adjustments += amountMain;
+	}
+	for (const movement of listRecords(ledger, 'walletMovements', period)) {
+		getDayParts(movement.day).adjustments += getWalletMovementPoolEffect(movement);
+	}
+	for (const movement of ledger.head.vault.movements) {
+		if (isChargedToPool(movement) && isDayInRange(movement.day, period)) {
+			getDayParts(movement.day).deposits += movement.amountMain;
+		}
+	}
+	return { period, opening, partsByDay };
+}
+
+function sumParts(budget: PeriodBudget, includesDay: (day: Day) => boolean): PoolParts {
+	const total = { ...budget.opening };
+	for (const [day, parts] of budget.partsByDay) {
+		if (!includesDay(day)) continue;
+		for (const name of PART_NAMES) total[name] += parts[name];
+	}
+	return total;
+}
+
+/** Returns the parts as they stand at the midnight that starts `day`. */
+export function getPartsBefore(budget: PeriodBudget, day: Day): PoolParts {
+	return sumParts(budget, (candidate) => candidate < day);
+}
+
+/** Returns the parts as they stand at the end of `day`. */
+export function getPartsThrough(budget: PeriodBudget, day: Day): PoolParts {
+	return sumParts(budget, (candidate) => candidate <= day);
+}
+
+export function getSpentOnDay(budget: PeriodBudget, day: Day): Minor {
+	return budget.partsByDay.get(day)?.spent ?? 0;
+}
