@@ -1,6 +1,7 @@
 /** The ledger on disk. docs/data-format.md describes the files and the recovery rules. */
 import type { Month } from '@/core/calendar';
-import type { Ledger } from '@/core/ledger/ledger';
+import { EMPTY_MONTH, type Ledger } from '@/core/ledger/ledger';
+import { RuleError } from '@/core/rule-error';
 import type { FileStorage } from '@/services/files/file-storage';
 
 import { listErasedFiles, listExpiredFiles } from './expired-files';
@@ -14,6 +15,7 @@ import {
 import { findGeneration, type GenerationResult } from './find-generation';
 import { FORMAT_VERSION } from './format-version';
 import { createHeadFile, readHeadFile, type HeadFile } from './head-file';
+import type { LedgerReader } from './ledger-reader';
 import { readMonthFiles, type LoadedMonths } from './month-file';
 import { createTimeSlicer } from './time-slicer';
 import { pickChangedFields, validateChanges } from './validate-changes';
@@ -30,12 +32,14 @@ export type OpenResult =
 	/** An I/O error. The records may be intact, so `open` can be called again. */
 	| { status: 'unreadable' };
 
-/** The caller runs one method at a time. Only `loadMonths` and `getSafetyCopy` may overlap. */
+/** The caller runs `open` and the writing methods one at a time. Reads may overlap them. */
 export type LedgerDatabase = {
 	/** Writes nothing. `ledger.months` holds only the months that had to be verified. */
 	open(): Promise<OpenResult>;
 	/** Rejects on a read error. */
 	loadMonths(months: readonly Month[]): Promise<LoadedMonths>;
+	/** Reads the last commit. A damaged month rejects with the rule error `monthDamaged`. */
+	getReader(): LedgerReader;
 	/** Saves the months whose identity differs. `previous` is `undefined` only while empty. */
 	commit(previous: Ledger | undefined, next: Ledger): Promise<void>;
 	/** Replaces all records with the fully loaded `next`, and keeps them as the safety copy. */
@@ -125,6 +129,20 @@ export function createLedgerDatabase({ files, getNow }: LedgerDatabaseOptions): 
 
 		async loadMonths(months) {
 			return readMonthFiles(files, requireHeadFile(), months);
+		},
+
+		getReader() {
+			const headFile = requireHeadFile();
+			return {
+				head: headFile.head,
+				async readMonth(month) {
+					const { months, damagedMonths } = await readMonthFiles(files, headFile, [
+						month,
+					]);
+					if (damagedMonths.length > 0) throw new RuleError('monthDamaged');
+					return months[month] ?? EMPTY_MONTH;
+				},
+			};
 		},
 
 		async commit(previous, next) {
