@@ -5,6 +5,7 @@ import { handleError, sendError } from './error-response';
 import { logSerializers, RedactingLogController } from './logging';
 import { priceRoutes } from './prices/routes';
 import { rateRoutes } from './rates/routes';
+import { relayRoutes } from './relay/routes';
 import type { Settings } from './settings';
 
 const MAX_BODY_BYTES = 16 * 1024;
@@ -53,5 +54,6 @@ export async function createServer(
 	server.get('/health', { config: { rateLimit: false } }, async () => ({ status: 'ok' }));
 	await server.register(rateRoutes, { source: settings.rateSource });
 	await server.register(priceRoutes, { sources: settings.priceSources });
+	await server.register(relayRoutes, { settings: settings.relay });
 	return server;
 }

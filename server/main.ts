@@ -2,7 +2,7 @@ import 'dotenv/config';
 import { createServer } from './create-server';
 import { parseSettings } from './settings';
 
-/** Longer than the longest upstream timeout, and shorter than a container's usual grace period. */
+/** How long open requests may take to finish; Docker kills a container after 10 seconds. */
 const SHUTDOWN_TIMEOUT_MS = 9000;
 
 async function startServer(): Promise<void> {

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { sourceNameSchema, type SymbolType } from '@/core/market/contract';
 
 import type { PriceSourceSettings } from './prices/price-source';
+import { parseRelaySettings, type RelaySettings } from './relay/settings';
 import type { UpstreamSettings } from './upstream/upstream-client';
 
 export type Environment = Record<string, string | undefined>;
@@ -16,6 +17,7 @@ export type Settings = {
 	rateLimitPerMinute: number;
 	rateSource: UpstreamSettings | undefined;
 	priceSources: Record<SymbolType, PriceSourceSettings | undefined>;
+	relay: RelaySettings | undefined;
 };
 
 /** Below the app's 10-second timeout, so that a hung source still leaves time to answer. */
@@ -91,5 +93,6 @@ export function parseSettings(environment: Environment): Settings {
 		rateLimitPerMinute: variables.RATE_LIMIT_PER_MINUTE,
 		rateSource: variables.RATES_URL ? { origin: variables.RATES_URL, timeoutMs } : undefined,
 		priceSources: { crypto: getPriceSource('CRYPTO'), stock: getPriceSource('STOCKS') },
+		relay: parseRelaySettings(environment),
 	};
 }

@@ -7,6 +7,7 @@ import type { FastifyInstance } from 'fastify';
 import { createServer } from '../../server/create-server';
 import { parseSettings } from '../../server/settings';
 import { LOOPBACK_HOST } from './addresses';
+import { getRelayEnvironment } from './google/client';
 import { allowLoopbackOrigins } from './loopback-cors';
 import { createMarketState } from './market/market-state';
 import { startStandInServer } from './start-stand-in-server';
@@ -16,7 +17,7 @@ type DevBackendPorts = { backendPort: number; standInPort: number };
 
 export type DevBackend = { backendUrl: string; standInUrl: string; close(): Promise<void> };
 
-async function createBackend(standInUrl: string): Promise<FastifyInstance> {
+async function createBackend(backendUrl: string, standInUrl: string): Promise<FastifyInstance> {
 	const backend = await createServer(
 		parseSettings({
 			LOG_LEVEL: 'error',
@@ -27,6 +28,7 @@ async function createBackend(standInUrl: string): Promise<FastifyInstance> {
 			CRYPTO_NAME: 'ExampleCoins',
 			STOCKS_URL: standInUrl,
 			STOCKS_NAME: 'ExampleFeed',
+			...getRelayEnvironment({ googleUrl: `${standInUrl}/google`, publicUrl: backendUrl }),
 		})
 	);
 	await allowLoopbackOrigins(backend);
@@ -54,7 +56,7 @@ export async function startDevBackend({
 
 	async function replaceBackend(): Promise<void> {
 		const previousBackend = backend;
-		backend = await createBackend(standIn.url);
+		backend = await createBackend(backendUrl, standIn.url);
 		await previousBackend?.close();
 	}
 

@@ -1,6 +1,7 @@
 import Fastify from 'fastify';
 
 import { LOOPBACK_HOST } from './addresses';
+import { googleRoutes } from './google/routes';
 import { allowLoopbackOrigins } from './loopback-cors';
 import { type ControlOptions, controlRoutes } from './market/control-routes';
 import { sourceRoutes } from './market/source-routes';
@@ -17,6 +18,7 @@ export async function startStandInServer(
 	await allowLoopbackOrigins(server);
 	await server.register(sourceRoutes, { state: options.state });
 	await server.register(controlRoutes, { ...options, prefix: '/control' });
+	await server.register(googleRoutes, { prefix: '/google' });
 	const url = await server.listen({ host: LOOPBACK_HOST, port });
 	return { url, close: () => server.close() };
 }
