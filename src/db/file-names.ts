@@ -4,8 +4,8 @@
  */
 import type { FileStorage } from '@/services/files/file-storage';
 
-export type CommitId = { sequence: number; epochMs: number };
-export type StoredFile = CommitId & { name: string; label: string };
+export type CommitStamp = { sequence: number; epochMs: number };
+export type StoredFile = CommitStamp & { name: string; label: string };
 
 /** The label of a month file is its month, `YYYY-MM`. */
 export const FILE_LABELS = {
@@ -20,7 +20,7 @@ export const FILE_LABELS = {
 
 const FILE_NAME_PATTERN = /^(\d+)-(\d+)-([a-z]+|\d{4}-\d{2})\.json$/;
 
-export function formatFileName({ sequence, epochMs }: CommitId, label: string): string {
+export function formatFileName({ sequence, epochMs }: CommitStamp, label: string): string {
 	return `${String(sequence).padStart(8, '0')}-${epochMs}-${label}.json`;
 }
 

@@ -11,6 +11,8 @@ import { parseJson, serializeAsciiJson, serializeFields } from './json';
 
 const headFileSchema = z.object({
 	formatVersion: z.literal(FORMAT_VERSION),
+	/** The name under which this head was committed. */
+	name: z.string(),
 	head: headSchema,
 	monthFiles: z.record(monthSchema, z.object({ name: z.string(), length: countSchema })),
 	safetyCopy: z.object({ fileName: z.string(), createdAt: timestampSchema }).optional(),
@@ -21,6 +23,7 @@ const headFileSchema = z.object({
 });
 
 export type HeadFile = z.infer<typeof headFileSchema>;
+export type HeadFileDraft = Omit<HeadFile, 'name'>;
 export type MonthFileReference = HeadFile['monthFiles'][string];
 
 type HeadFileResult =
@@ -28,7 +31,7 @@ type HeadFileResult =
 	| { status: 'damaged' }
 	| { status: 'newerVersion' };
 
-export function createHeadFile({ head }: Ledger): HeadFile {
+export function createHeadFile({ head }: Ledger): HeadFileDraft {
 	return { formatVersion: FORMAT_VERSION, head, monthFiles: {} };
 }
 

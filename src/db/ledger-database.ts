@@ -9,7 +9,7 @@ import {
 	FILE_LABELS,
 	formatFileName,
 	listStoredFiles,
-	type CommitId,
+	type CommitStamp,
 	type StoredFile,
 } from './file-names';
 import { findGeneration, type GenerationResult } from './find-generation';
@@ -40,6 +40,8 @@ export type LedgerDatabase = {
 	loadMonths(months: readonly Month[]): Promise<LoadedMonths>;
 	/** Reads the last commit. A damaged month rejects with the rule error `monthDamaged`. */
 	getReader(): LedgerReader;
+	/** Identifies the last commit, also across restarts. */
+	getCommitId(): string;
 	/** Saves the months whose identity differs. `previous` is `undefined` only while empty. */
 	commit(previous: Ledger | undefined, next: Ledger): Promise<void>;
 	/** Replaces all records with the fully loaded `next`, and keeps them as the safety copy. */
@@ -66,7 +68,7 @@ export function createLedgerDatabase({ files, getNow }: LedgerDatabaseOptions): 
 	}
 
 	/** A failed commit consumes its sequence too, so no file name is ever written twice. */
-	function createCommitId(): CommitId {
+	function createCommitStamp(): CommitStamp {
 		lastSequence += 1;
 		return { sequence: lastSequence, epochMs: Math.max(0, getNow().getTime()) };
 	}
@@ -78,7 +80,7 @@ export function createLedgerDatabase({ files, getNow }: LedgerDatabaseOptions): 
 	}
 
 	async function saveGeneration(draft: GenerationDraft): Promise<void> {
-		currentHeadFile = await writeGeneration(files, createCommitId(), draft);
+		currentHeadFile = await writeGeneration(files, createCommitStamp(), draft);
 	}
 
 	async function deleteFiles(storedFiles: readonly StoredFile[]): Promise<void> {
@@ -92,7 +94,7 @@ export function createLedgerDatabase({ files, getNow }: LedgerDatabaseOptions): 
 	/** The tombstone takes effect before the first deletion. Returns its file name. */
 	async function eraseFiles(): Promise<string> {
 		const storedFiles = await scanDirectory();
-		const tombstoneName = formatFileName(createCommitId(), FILE_LABELS.tombstone);
+		const tombstoneName = formatFileName(createCommitStamp(), FILE_LABELS.tombstone);
 		await files.writeFile(tombstoneName, '');
 		currentHeadFile = undefined;
 		await deleteFiles(storedFiles);
@@ -144,6 +146,8 @@ export function createLedgerDatabase({ files, getNow }: LedgerDatabaseOptions): 
 				},
 			};
 		},
+
+		getCommitId: () => requireHeadFile().name,
 
 		async commit(previous, next) {
 			await validateChanges(previous, next);

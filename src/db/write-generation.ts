@@ -2,14 +2,19 @@ import type { Month } from '@/core/calendar';
 import type { Ledger } from '@/core/ledger/ledger';
 import type { FileStorage } from '@/services/files/file-storage';
 
-import { FILE_LABELS, formatFileName, type CommitId } from './file-names';
-import { serializeHeadFile, type HeadFile, type MonthFileReference } from './head-file';
+import { FILE_LABELS, formatFileName, type CommitStamp } from './file-names';
+import {
+	serializeHeadFile,
+	type HeadFile,
+	type HeadFileDraft,
+	type MonthFileReference,
+} from './head-file';
 import { serializeAsciiJson } from './json';
 import { createTimeSlicer } from './time-slicer';
 
 export type GenerationDraft = {
 	/** Its `monthFiles` must cover every stored month that is not in `changedMonths`. */
-	headFile: HeadFile;
+	headFile: HeadFileDraft;
 	changedMonths?: Ledger['months'];
 	/** Becomes the new generation's safety copy. */
 	replacedHeadFile?: HeadFile;
@@ -21,14 +26,14 @@ export type GenerationDraft = {
  */
 export async function writeGeneration(
 	files: FileStorage,
-	commitId: CommitId,
+	commitStamp: CommitStamp,
 	draft: GenerationDraft
 ): Promise<HeadFile> {
-	const headName = formatFileName(commitId, FILE_LABELS.head);
+	const headName = formatFileName(commitStamp, FILE_LABELS.head);
 	const createdNames = [headName];
 
 	async function createFile(label: string, text: string): Promise<MonthFileReference> {
-		const name = formatFileName(commitId, label);
+		const name = formatFileName(commitStamp, label);
 		createdNames.push(name);
 		await files.writeFile(name, text);
 		return { name, length: text.length };
@@ -51,11 +56,11 @@ export async function writeGeneration(
 
 	async function writeSafetyCopy(replaced: HeadFile): Promise<HeadFile['safetyCopy']> {
 		const { name } = await createFile(FILE_LABELS.safetyCopy, serializeHeadFile(replaced));
-		return { fileName: name, createdAt: new Date(commitId.epochMs).toISOString() };
+		return { fileName: name, createdAt: new Date(commitStamp.epochMs).toISOString() };
 	}
 
 	try {
-		const headFile = { ...draft.headFile, monthFiles: await writeMonthFiles() };
+		const headFile = { ...draft.headFile, name: headName, monthFiles: await writeMonthFiles() };
 		if (draft.replacedHeadFile) {
 			headFile.safetyCopy = await writeSafetyCopy(draft.replacedHeadFile);
 		}
