@@ -63,13 +63,6 @@ const outlookLabelsSchema = z.object({
 	morningTitle: z.string(),
 });
 
-const widgetAccessSchema = z.object({
-	/** True after a purchase and for a legacy install. */
-	isPermanent: z.boolean(),
-	/** Milliseconds since the Unix epoch. */
-	trialEndsAtMs: countSchema.optional(),
-});
-
 export const outlookSchema = z.object({
 	version: z.literal(OUTLOOK_VERSION),
 	/** The BCP 47 tag with which the app formats amounts. */
@@ -86,11 +79,11 @@ export const outlookSchema = z.object({
 	/** The active categories, most recently used first. */
 	categories: z.array(outlookCategorySchema),
 	labels: outlookLabelsSchema,
-	widgetAccess: widgetAccessSchema,
+	/** The day on which the widget trial ends. Absent with premium and for a legacy install. */
+	widgetsLockedFromDay: daySchema.optional(),
 });
 
 export type OutlookDay = z.infer<typeof outlookDaySchema>;
 export type OutlookCategory = z.infer<typeof outlookCategorySchema>;
 export type OutlookLabels = z.infer<typeof outlookLabelsSchema>;
-export type WidgetAccess = z.infer<typeof widgetAccessSchema>;
 export type Outlook = z.infer<typeof outlookSchema>;
