@@ -1,10 +1,14 @@
-/** Renders every icon and splash image in assets/images from assets/mark.svg. */
+/** Renders assets/images: every icon and splash from mark.svg, and the Android widget's preview. */
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { Resvg } from '@resvg/resvg-js';
 
 const ASSETS_DIRECTORY = path.join(__dirname, '..', 'assets');
+const FONT_FILES = [
+	require.resolve('@expo-google-fonts/lexend/400Regular/Lexend_400Regular.ttf'),
+	require.resolve('@expo-google-fonts/lexend/700Bold/Lexend_700Bold.ttf'),
+];
 
 const PINE = '#1F6B5C';
 const LIGHT_PINE = '#6CC4AE';
@@ -52,14 +56,20 @@ function composeSvg(markSvg: string, image: ImageSpec): string {
 	</svg>`;
 }
 
-const markSvg = readFileSync(path.join(ASSETS_DIRECTORY, 'mark.svg'), 'utf8');
-
-for (const image of IMAGES) {
-	const renderer = new Resvg(composeSvg(markSvg, image), {
-		fitTo: { mode: 'width', value: image.pixelSize },
-		font: { loadSystemFonts: false },
+function writeImage(name: string, svg: string, pixelWidth: number): void {
+	const renderer = new Resvg(svg, {
+		fitTo: { mode: 'width', value: pixelWidth },
+		font: { loadSystemFonts: false, fontFiles: FONT_FILES },
 	});
-	const outputPath = path.join(ASSETS_DIRECTORY, 'images', `${image.name}.png`);
+	const outputPath = path.join(ASSETS_DIRECTORY, 'images', `${name}.png`);
 	writeFileSync(outputPath, renderer.render().asPng());
 	console.log(`Wrote ${path.relative(process.cwd(), outputPath)}`);
 }
+
+function readSvg(name: string): string {
+	return readFileSync(path.join(ASSETS_DIRECTORY, `${name}.svg`), 'utf8');
+}
+
+const markSvg = readSvg('mark');
+for (const image of IMAGES) writeImage(image.name, composeSvg(markSvg, image), image.pixelSize);
+writeImage('widget-preview', readSvg('widget-preview'), 960);
