@@ -1,0 +1,48 @@
+/**
+ * Saves an entry made outside the app, once, on the day it was made: 40.00 logged at 23:58 and
+ * delivered twice the next morning is one expense of the day before.
+ */
+import { getWritableDay, isDayClosed } from '../budget/periods';
+import { getEarlierDay, getLaterDay, isDayInRange, type Day } from '../calendar';
+import { getEntryDayRange } from '../input/dates';
+import { listRecords, type ChangeContext, type Ledger } from '../ledger/ledger';
+import type { DecimalString } from '../money';
+import type { Head } from '../records/head';
+import { saveTransaction } from '../transactions/save';
+import type { InboxEntry } from './inbox-entry';
+
+/** An entry whose own day cannot be written takes today's date, so that it is not lost. */
+function getTransactionDay(head: Head, entry: InboxEntry, today: Day): Day {
+	const isWritable =
+		isDayInRange(entry.day, getEntryDayRange(today)) && !isDayClosed(head, entry.day);
+	return isWritable ? entry.day : getLaterDay(today, getWritableDay(head));
+}
+
+/** An earlier delivery may have been saved on any day from the entry's own to `day`. */
+function isSaved(ledger: Ledger, entry: InboxEntry, day: Day): boolean {
+	const firstDay = getEarlierDay(entry.day, day);
+	const range = { firstDay, lastDay: getLaterDay(day, ledger.head.currentDay) };
+	return listRecords(ledger, 'transactions', range).some(({ id }) => id === entry.id);
+}
+
+/** `rateToMain` is required if the main currency has changed since the entry was made. */
+export function saveInboxEntry(
+	ledger: Ledger,
+	entry: InboxEntry & { rateToMain?: DecimalString },
+	context: ChangeContext
+): Ledger {
+	const { head } = ledger;
+	const day = getTransactionDay(head, entry, context.today);
+	if (isSaved(ledger, entry, day)) return ledger;
+
+	const { id, amount, currency, rateToMain } = entry;
+	const time = day === entry.day ? entry.time : undefined;
+	// A restore may have replaced the categories since the entry was made.
+	const categoryId = head.categories.find((category) => category.id === entry.categoryId)?.id;
+	return saveTransaction(
+		ledger,
+		{ id, kind: 'expense', amount, currency, rateToMain, day, time, categoryId, note: '' },
+		// The time of creation decides whether a stated balance already includes the entry.
+		{ ...context, timestamp: entry.createdAt }
+	);
+}
