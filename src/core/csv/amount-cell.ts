@@ -2,6 +2,7 @@
  * Amounts as banks and spreadsheets write them: `-1.234,56`, `(12.50)`, `£ 8.20 CR`, `1.25E+01`.
  * Only a lone mark before exactly three digits, as in `3.000`, needs the file's decimal mark.
  */
+import { normalizeNumberText } from '../input/number-text';
 import { isCurrencyLabel } from './currency-cell';
 import { parseDirectionWord, type Direction } from './keywords';
 
@@ -9,8 +10,10 @@ export type DecimalMark = '.' | ',';
 
 export type AmountCell = {
 	text: string;
-	/** The unsigned value under each decimal mark for which the digits are well formed. */
-	values: Record<DecimalMark, string | undefined>;
+	/** The unsigned value in major units, by the file's decimal mark. */
+	values: Record<DecimalMark, string>;
+	/** The decimal mark that the cell proves. Absent when the cell has no mark. */
+	evidence: DecimalMark | 'ambiguous' | undefined;
 	sign: '+' | '-' | undefined;
 	/** From a marker such as `CR`. */
 	direction: Direction | undefined;
@@ -20,11 +23,6 @@ export type AmountCell = {
 const MAX_AMOUNT_LENGTH = 48;
 const PARTS_PATTERN = /^((?:\D*[a-z]\.)?\D*?)([.,]?\d(?:[\d.,' ]*\d)?)(e[+-]?\d{1,2})?(\D*)$/i;
 const AFFIX_TOKEN_PATTERN = /[-+()]|[^-+()\s]+/g;
-/** Groups of two digits before the last group are the Indian numbering system. */
-const NUMBER_PATTERNS: Record<DecimalMark, RegExp> = {
-	'.': /^(\d*|[1-9]\d{0,2}(?:[,' ]\d{2,3})*[,' ]\d{3})(?:\.(\d+))?$/,
-	',': /^(\d*|[1-9]\d{0,2}(?:[.' ]\d{2,3})*[.' ]\d{3})(?:,(\d+))?$/,
-};
 
 function normalizeAmountText(text: string): string {
 	return text
@@ -35,11 +33,20 @@ function normalizeAmountText(text: string): string {
 		.replace(/^'|[.,]--?(?=\D*$)/g, '');
 }
 
-function parseNumber(digits: string, exponent: string, mark: DecimalMark): string | undefined {
-	const match = NUMBER_PATTERNS[mark].exec(digits);
-	if (!match) return undefined;
-	const [, integer = '', fraction = '0'] = match;
-	return `${integer.replace(/\D/g, '') || '0'}.${fraction}${exponent}`;
+function parseNumber(
+	digits: string,
+	exponent: string
+): Pick<AmountCell, 'values' | 'evidence'> | undefined {
+	// A mantissa is never grouped.
+	const withDot = normalizeNumberText(digits, exponent ? undefined : ',');
+	const withComma = normalizeNumberText(digits, exponent ? undefined : '.');
+	if (!withDot || !withComma) return undefined;
+	const values = { '.': withDot + exponent, ',': withComma + exponent };
+	if (withDot !== withComma) return { values, evidence: 'ambiguous' };
+	if (!/[.,]/.test(digits)) return { values, evidence: undefined };
+	const isLastMarkDot = digits.lastIndexOf('.') > digits.lastIndexOf(',');
+	const hasFraction = withDot.includes('.');
+	return { values, evidence: isLastMarkDot === hasFraction ? '.' : ',' };
 }
 
 export function parseAmountCell(text: string): AmountCell | undefined {
@@ -47,11 +54,8 @@ export function parseAmountCell(text: string): AmountCell | undefined {
 	const match = PARTS_PATTERN.exec(normalizeAmountText(text));
 	if (!match) return undefined;
 	const [, prefix = '', digits = '', exponent = '', suffix = ''] = match;
-	const values = {
-		'.': parseNumber(digits, exponent, '.'),
-		',': parseNumber(digits, exponent, ','),
-	};
-	if (!values['.'] && !values[',']) return undefined;
+	const number = parseNumber(digits, exponent);
+	if (!number) return undefined;
 
 	let sign: AmountCell['sign'];
 	let direction: Direction | undefined;
@@ -69,21 +73,9 @@ export function parseAmountCell(text: string): AmountCell | undefined {
 		}
 	}
 	if (prefix.includes('(') && suffix.includes(')')) sign = '-';
-	return { text, values, sign, direction, currencyLabel };
-}
-
-/** Returns the decimal mark that the cell proves, `ambiguous`, or `undefined` if it has no mark. */
-export function getDecimalEvidence({ values }: AmountCell): DecimalMark | 'ambiguous' | undefined {
-	if (values['.'] === values[',']) return undefined;
-	if (values['.'] && values[',']) return 'ambiguous';
-	return values['.'] ? '.' : ',';
-}
-
-/** Returns the unsigned value in major units. */
-export function resolveAmount({ values }: AmountCell, decimalMark: DecimalMark): string {
-	return values[decimalMark] ?? values['.'] ?? values[','] ?? '0';
+	return { text, ...number, sign, direction, currencyLabel };
 }
 
 export function isZeroAmount(cell: AmountCell): boolean {
-	return /^[0.]+(e|$)/i.test(resolveAmount(cell, '.'));
+	return /^[0.]+(e|$)/i.test(cell.values['.']);
 }

@@ -20,6 +20,11 @@ export function isExpenseOnlyLayout(header: readonly string[]): boolean {
 	return header.some((name) => normalizeKeyword(name).replace(' ', '') === 'committime');
 }
 
+/** Actual starts the note of each part of a split transaction with `(SPLIT 1 OF 2)`. */
+export function removeSplitLabel(note: string): string {
+	return note.replace(/^\(SPLIT \d+ OF \d+\)/, '');
+}
+
 /** Dime quotes nothing, so a comma in a category name splits it over several cells. */
 export function joinSplitCategories(table: CsvTable): CsvTable {
 	if (table.header.join() !== DIME_HEADER) return table;

@@ -60,7 +60,7 @@ const NAME_RULES: Record<ColumnRole, NameRule> = {
 		patterns: [
 			/^(notes?|memo|comments?|notiz(en)?|kommentar|notas?|observac(ao|oes)|comentario|commentaire|commento|notities?|opmerking(en)?)\b/,
 			/^(verwendungszweck|vwz ?1$|payment reference|mededeling|causale|motif)/,
-			/^buchungstext$/,
+			/^(description|beschreibung|descricao|descrizione|omschrijving|buchungstext)$/,
 		],
 	},
 	category: {

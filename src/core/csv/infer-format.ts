@@ -1,5 +1,5 @@
 /** Infers the date order, decimal mark and sign from every row, and asks where none proves them. */
-import { getDecimalEvidence, type DecimalMark } from './amount-cell';
+import type { DecimalMark } from './amount-cell';
 import { getOrderEvidence, type DateOrder } from './date-cell';
 import type { Direction } from './keywords';
 import { visitInChunks, type ProgressReporter } from './progress';
@@ -114,7 +114,7 @@ export async function inferFormat(
 	const signs = { out: createSignCounts(), in: createSignCounts(), unmarked: createSignCounts() };
 	await visitInChunks(rows, reportProgress, (row) => {
 		addEvidence(orders, getOrderEvidence(row.date), row);
-		addEvidence(marks, getDecimalEvidence(row.amount), row);
+		addEvidence(marks, row.amount.evidence, row);
 		addSignEvidence(signs, row);
 	});
 

@@ -1,6 +1,6 @@
 /** Tells amounts from balances and reference numbers in a table without usable column names. */
 import { convertToMinor, type Minor } from '../money';
-import { parseAmountCell, resolveAmount } from './amount-cell';
+import { parseAmountCell } from './amount-cell';
 import { isWrittenDate } from './date-cell';
 import { getCell, type ColumnMapping, type CsvTable } from './table';
 
@@ -13,8 +13,8 @@ const MAX_COMPARED_COLUMNS = 12;
 /** Returns 0 for an empty cell and for a number too long to be an amount. */
 function parseSignedValue(text: string): Minor {
 	const cell = parseAmountCell(text);
-	if (!cell || Number(resolveAmount(cell, '.')) >= 1e12) return 0;
-	return convertToMinor(resolveAmount(cell, '.'), 'EUR') * (cell.sign === '-' ? -1 : 1);
+	if (!cell || Number(cell.values['.']) >= 1e12) return 0;
+	return convertToMinor(cell.values['.'], 'EUR') * (cell.sign === '-' ? -1 : 1);
 }
 
 /** True if `balance` mostly moves by the row's amount, whether the file is oldest or newest first. */

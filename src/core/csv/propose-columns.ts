@@ -128,7 +128,7 @@ export function proposeColumns(table: CsvTable): ColumnMapping {
 		proposeAmountsByName(listUnassigned()) ??
 		proposeAmountsByContent(table, listNumericIndexes());
 	Object.assign(mapping, isExpenseOnlyLayout(table.header) ? { debit: amounts.amount } : amounts);
-	for (const role of ['category', 'status', 'memo'] as const) {
+	for (const role of ['category', 'status', 'note', 'memo'] as const) {
 		mapping[role] = listNamedColumns(listUnassigned(), role)[0]?.index;
 	}
 	mapping.direction = findDirectionColumn(listUnassigned())?.index;
@@ -136,7 +136,6 @@ export function proposeColumns(table: CsvTable): ColumnMapping {
 	mapping.time = listNamedColumns(listUnassigned(), 'time').find(({ cells }) =>
 		cells.every(parseTimeCell)
 	)?.index;
-	mapping.note = listNamedColumns(listUnassigned(), 'note')[0]?.index;
 	if (mapping.note !== undefined) return mapping;
 	const note = mapping.memo ?? findDescriptionColumn(listUnassigned())?.index;
 	return { ...mapping, note, memo: undefined };

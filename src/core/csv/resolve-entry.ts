@@ -1,7 +1,7 @@
 /** The second pass over a table: one scanned row, read in the file's format. */
 import { convertToMinor, Decimal, getCurrencyDecimals } from '../money';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../records/fields';
-import { resolveAmount } from './amount-cell';
+import { removeSplitLabel } from './app-layouts';
 import { resolveCurrency } from './currency-cell';
 import { parseTimeCell, resolveDate } from './date-cell';
 import { readExportDetails } from './export-details';
@@ -33,7 +33,7 @@ function truncateText(text: string, maxLength: number): string {
 function joinNote({ row, continuationRows }: ScannedRow, columns: ColumnMapping): string {
 	const parts = [row, ...continuationRows]
 		.flatMap((source) => [getCell(source, columns.note), getCell(source, columns.memo)])
-		.map(cleanText)
+		.map((cell) => cleanText(removeSplitLabel(cell)))
 		.filter(Boolean);
 	return [...new Set(parts)].join(' · ');
 }
@@ -72,7 +72,7 @@ export function resolveEntry(scanned: ScannedRow, file: FileContext): StatementE
 	const currency = currencyLabel ? resolveCurrency(currencyLabel, fileCurrency) : fileCurrency;
 	if (!currency) return 'currencyUnknown';
 
-	const majorUnits = new Decimal(resolveAmount(scanned.amount, decimalMark));
+	const majorUnits = new Decimal(scanned.amount.values[decimalMark]);
 	if (majorUnits.gt(`1e${MAX_AMOUNT_DIGITS - getCurrencyDecimals(currency)}`))
 		return 'amountTooLarge';
 	const amount = convertToMinor(majorUnits, currency);

@@ -51,7 +51,7 @@ export type StatementEntry = {
 export type SkipReason =
 	| 'dateMissing'
 	| 'dateInvalid'
-	| 'dateTooFarAhead'
+	| 'dateOutOfRange'
 	| 'amountMissing'
 	| 'amountInvalid'
 	| 'amountZero'

@@ -4,6 +4,7 @@ import { convertToDecimal, negateAmount, type DecimalString } from '../money';
 import type { Category } from '../records/budget';
 import type { Head } from '../records/head';
 import type { Transaction } from '../records/month';
+import { sortLatestFirst } from '../transactions/order';
 import { EXPORT_COLUMNS, type ExportColumn } from './export-columns';
 import { escapeSpreadsheetText } from './spreadsheet-text';
 
@@ -16,13 +17,6 @@ type CsvExportOptions = {
 
 /** Without it, Excel reads UTF-8 as the system code page. */
 const BYTE_ORDER_MARK = '\uFEFF';
-
-function compareChronologically(left: Transaction, right: Transaction): number {
-	const leftKey = left.day + (left.time ?? '');
-	const rightKey = right.day + (right.time ?? '');
-	if (leftKey === rightKey) return 0;
-	return leftKey < rightKey ? -1 : 1;
-}
 
 /** Returns the text of a CSV file, oldest transaction first. Save it as UTF-8. */
 export function writeTransactionsCsv(
@@ -62,7 +56,7 @@ export function writeTransactionsCsv(
 		};
 	}
 
-	const data = [...transactions].sort(compareChronologically).map(formatRow);
+	const data = sortLatestFirst(transactions).reverse().map(formatRow);
 	const delimiter = usesDecimalComma ? ';' : ',';
 	return BYTE_ORDER_MARK + Papa.unparse({ fields: [...EXPORT_COLUMNS], data }, { delimiter });
 }
