@@ -46,6 +46,12 @@ export async function createServer(
 		max: settings.rateLimitPerMinute,
 		timeWindow: '1 minute',
 		cache: MAX_TRACKED_CLIENTS,
+		// The app does not read these headers, so only a 429 response includes them.
+		addHeadersOnExceeding: {
+			'x-ratelimit-limit': false,
+			'x-ratelimit-remaining': false,
+			'x-ratelimit-reset': false,
+		},
 	});
 	server.setNotFoundHandler({ preHandler: server.rateLimit() }, (_request, reply) =>
 		sendError(reply, 404, 'Route not found')
