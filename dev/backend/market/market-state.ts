@@ -6,7 +6,7 @@ import type { Currency } from '@/core/money';
 import type { MarketMode } from '../control-client';
 import sampleRates from './sample-rates.json';
 
-export type SourceName = 'rates' | 'crypto' | 'stock';
+type SourceName = 'rates' | 'crypto' | 'stock';
 export type SourceMode = MarketMode | 'throttled' | 'unauthorized' | 'empty' | 'malformed';
 
 type StockListing = { exchange: string; currency: string; price: number; needsPaidPlan?: boolean };
