@@ -1,5 +1,5 @@
 /** Small ledgers built without the budget rules, for tests of storage alone. */
-import { getMonthOfDay, type Day } from '@/core/calendar';
+import { getMonthOfDay, listMonths, type Day } from '@/core/calendar';
 import { updateMonth, type Ledger } from '@/core/ledger/ledger';
 import type { Transaction } from '@/core/records/month';
 
@@ -43,4 +43,31 @@ export function addExpense(ledger: Ledger, id: string, day: Day = '2027-06-01', 
 	return updateMonth(ledger, getMonthOfDay(day), ({ transactions }) => ({
 		transactions: [...transactions, expense],
 	}));
+}
+
+export const ONE_MONTH_LEDGER = addExpense(EMPTY_LEDGER, 'june-1');
+
+/** `ONE_MONTH_LEDGER` with June changed and May added. */
+export const TWO_MONTH_LEDGER = addExpense(
+	addExpense(ONE_MONTH_LEDGER, 'june-2'),
+	'may-1',
+	'2027-05-01'
+);
+
+/** Shares no record with the ledgers above. */
+export const RESTORED_LEDGER = addExpense(
+	addExpense(EMPTY_LEDGER, 'restored-1'),
+	'restored-2',
+	'2027-01-01'
+);
+
+export function createTenYearLedger() {
+	return listMonths({ firstDay: '2017-07-01', lastDay: '2027-06-01' }).reduce(
+		(ledger, month) => addExpense(ledger, month, `${month}-01`),
+		EMPTY_LEDGER
+	);
+}
+
+export function listTransactionIds({ months }: Ledger) {
+	return Object.values(months).flatMap(({ transactions }) => transactions.map(({ id }) => id));
 }
