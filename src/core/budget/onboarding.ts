@@ -85,7 +85,7 @@ function addAnswers(ledger: Ledger, input: OnboardingInput, context: ChangeConte
 			context
 		);
 	}
-	if (bills) {
+	if (bills?.amount) {
 		const schedule: Schedule = { frequency: 'monthly', dayOfMonth: getPeriodStartDay(payDay) };
 		next = saveRecurringItem(
 			next,

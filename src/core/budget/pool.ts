@@ -4,37 +4,39 @@
  */
 import { isDayInRange, type Day } from '../calendar';
 import { listRecords, type Ledger } from '../ledger/ledger';
-import { checkMinor, type Minor } from '../money';
+import { checkMinor, sumAmounts, type Minor } from '../money';
 import type { Period } from '../records/budget';
 import type { VaultMovement } from '../records/holdings';
 import type { Transaction, WalletMovement } from '../records/month';
-import { getItemAmountMain } from '../recurring/item-amount';
+import { sumUnpostedAmounts } from '../recurring/item-amount';
 import { getPeriodReserves } from '../recurring/reserves';
-import { listUnpostedDueDays } from '../recurring/schedule';
 import { listSpreadShares } from './spreads';
 
-const ZERO_PARTS = {
-	recurringIncome: 0,
-	extraIncome: 0,
-	spreadIncome: 0,
-	bills: 0,
+/** Whether each part adds to the pool or takes from it. */
+export const PART_SIGNS = {
+	recurringIncome: 1,
+	extraIncome: 1,
+	spreadIncome: 1,
+	bills: -1,
 	/** Set aside for quarterly and yearly bills. */
-	reserved: 0,
+	reserved: -1,
 	/** Set aside in earlier periods and returned to this one. */
-	released: 0,
-	spreadCosts: 0,
-	/** Signed. */
-	startingBalance: 0,
-	/** Signed: corrections, carried leftovers and wallet transfers. */
-	adjustments: 0,
-	deposits: 0,
+	released: 1,
+	spreadCosts: -1,
+	/** May be negative. */
+	startingBalance: 1,
+	/** May be negative: corrections, carried leftovers and wallet transfers. */
+	adjustments: 1,
+	deposits: -1,
 	/** Everyday expenses, net of refunds. */
-	spent: 0,
+	spent: -1,
 };
 
-export type PoolParts = Record<keyof typeof ZERO_PARTS, Minor>;
+export type PoolParts = Record<keyof typeof PART_SIGNS, Minor>;
 
-const PART_NAMES = Object.keys(ZERO_PARTS) as (keyof PoolParts)[];
+export const PART_NAMES = Object.keys(PART_SIGNS) as (keyof PoolParts)[];
+
+const ZERO_PARTS = Object.fromEntries(PART_NAMES.map((name) => [name, 0])) as PoolParts;
 
 export type PeriodBudget = {
 	period: Period;
@@ -53,8 +55,7 @@ export function getFixedTotal(parts: PoolParts): Minor {
 }
 
 export function getPool(parts: PoolParts): Minor {
-	const inflow = getIncomeTotal(parts) + parts.startingBalance + parts.adjustments;
-	return checkMinor(inflow - getFixedTotal(parts) - parts.deposits - parts.spent);
+	return sumAmounts(PART_NAMES, (name) => PART_SIGNS[name] * parts[name]);
 }
 
 /** Whether the transaction is an everyday expense or refund, which counts against its day. */
@@ -79,14 +80,12 @@ export function isChargedToPool(movement: VaultMovement): boolean {
 }
 
 function buildOpeningParts({ head }: Ledger, period: Period): PoolParts {
-	const opening = { ...ZERO_PARTS, ...getPeriodReserves(head, period) };
-	for (const item of head.recurringItems) {
-		const dueCount = listUnpostedDueDays(item, period.lastDay).length;
-		if (dueCount === 0) continue;
-		const total = dueCount * (getItemAmountMain(head, item) ?? 0);
-		opening[item.kind === 'income' ? 'recurringIncome' : 'bills'] += total;
-	}
-	return opening;
+	return {
+		...ZERO_PARTS,
+		...getPeriodReserves(head, period),
+		recurringIncome: sumUnpostedAmounts(head, 'income', period.lastDay),
+		bills: sumUnpostedAmounts(head, 'expense', period.lastDay),
+	};
 }
 
 export function buildPeriodBudget(ledger: Ledger, period: Period): PeriodBudget {

@@ -1,6 +1,6 @@
 /** How a period went: each day against its fund, and the sums that History shows. */
-import { getEarlierDay } from '../calendar';
-import { listRecords, type Ledger } from '../ledger/ledger';
+import { getEarlierDay, listMonths } from '../calendar';
+import { isMonthDamaged, listRecords, type Ledger } from '../ledger/ledger';
 import type { Minor } from '../money';
 import type { Period, PeriodTotals } from '../records/budget';
 import type { DayRecord } from '../records/month';
@@ -34,8 +34,10 @@ export function listDayResults(ledger: Ledger, budget: PeriodBudget): DayResult[
 	});
 }
 
-/** Day counts cover complete days only. */
+/** Day counts cover complete days only. A period with a damaged month keeps its stored totals. */
 export function computePeriodTotals(ledger: Ledger, period: Period): PeriodTotals {
+	const isDamaged = listMonths(period).some((month) => isMonthDamaged(ledger, month));
+	if (isDamaged && period.totals) return period.totals;
 	const budget = buildPeriodBudget(ledger, period);
 	const { currentDay } = ledger.head;
 	const parts = getPartsThrough(budget, currentDay);

@@ -56,3 +56,9 @@ export function evaluateArithmetic(
 	}
 	return { ok: true, value: numerator.div(denominator) };
 }
+
+/** An operator replaces one that ends the text, and cannot start it. */
+export function appendOperator(text: string, operator: string): string {
+	const operand = text.trim().replace(/[-+*/−×÷]$/, '');
+	return operand === '' ? '' : operand + operator;
+}

@@ -6,11 +6,14 @@
 import { listMonths, type DayRange, type LocalTime, type Month } from '../calendar';
 import type { Head } from '../records/head';
 import type { MonthRecords } from '../records/month';
+import { RuleError } from '../rule-error';
 import { summarizeMonth } from './month-summary';
 
 export type Ledger = {
 	readonly head: Head;
 	readonly months: Readonly<Record<Month, MonthRecords>>;
+	/** Months whose file is damaged. They read as empty and refuse changes. */
+	readonly damagedMonths?: readonly Month[];
 };
 
 /** The impure inputs of a change, read once by the store. */
@@ -41,10 +44,17 @@ export function listStoredMonths(head: Head): Month[] {
 	return Object.keys(head.monthSummaries).sort();
 }
 
+export function isMonthDamaged(ledger: Ledger, month: Month): boolean {
+	return ledger.damagedMonths?.includes(month) ?? false;
+}
+
 /** Call before a loop over months, so that the missing ones load in one batch. */
 export function requireMonths(ledger: Ledger, months: readonly Month[]): void {
 	const missingMonths = months.filter(
-		(month) => !ledger.months[month] && ledger.head.monthSummaries[month]
+		(month) =>
+			!ledger.months[month] &&
+			ledger.head.monthSummaries[month] &&
+			!isMonthDamaged(ledger, month)
 	);
 	if (missingMonths.length > 0) throw new MonthsNotLoadedError(missingMonths);
 }
@@ -83,10 +93,12 @@ export function updateMonth(
 	month: Month,
 	getChanges: (records: MonthRecords) => Partial<MonthRecords>
 ): Ledger {
+	if (isMonthDamaged(ledger, month)) throw new RuleError('monthDamaged');
 	const previous = getMonthRecords(ledger, month);
 	const records = { ...previous, ...getChanges(previous) };
 	const monthSummaries = { ...ledger.head.monthSummaries, [month]: summarizeMonth(records) };
 	return {
+		...ledger,
 		head: { ...ledger.head, monthSummaries },
 		months: { ...ledger.months, [month]: records },
 	};
