@@ -1,0 +1,40 @@
+import type { Translation } from '../../translation';
+import type { breakdownMessages as english } from '../en/breakdown';
+
+export const breakdownMessages: Translation<typeof english> = {
+	title: 'Berechnung',
+	built: 'So entsteht heute',
+	parts: {
+		recurringIncome: 'Einnahmen',
+		extraIncome: 'Zusätzliche Einnahmen',
+		spreadIncome: 'Anteil verteilter Einnahmen',
+		bills: 'Fixkosten',
+		reserved: 'Für spätere Fixkosten zurückgelegt',
+		released: 'In früheren Monaten zurückgelegt',
+		spreadCosts: 'Anteil verteilter Käufe',
+		startingBalance: 'Vor deinem Start',
+		adjustments: 'Anpassungen',
+		deposits: 'In den Tresor eingezahlt',
+		spent: 'Vor heute ausgegeben',
+	},
+	adjustmentsHint: 'Korrekturen, Überträge und Geldbörsen',
+	pendingIncome: '{{amount}} stehen noch aus',
+	pendingChange: 'Heute geändert',
+	pendingChangeHint: 'Zählt ab morgen',
+	pool: 'Übrig für den Alltag',
+	daysRemaining: 'Verbleibende Tage',
+	fund: 'Tagesbudget',
+	spentToday: 'Heute ausgegeben',
+	leftover: 'Restbetrag des Monats',
+	ifStopNow: 'Wenn du jetzt aufhörst',
+	ifAllUsed: 'Wenn du heute alles ausgibst',
+	alreadyUsed: 'Schon verbraucht',
+	days: 'Jeder Tag im Vergleich',
+	plan: 'Plan {{amount}}',
+	chartLabel:
+		'Ausgaben pro Tag bei einem Plan von {{plan}}. Tage über Plan: {{above}} von {{total}}.',
+	dayFund: 'Budget {{amount}}',
+	underPlan: '{{amount}} unter Plan',
+	overPlan: '{{amount}} über Plan',
+	onPlan: 'Im Plan',
+};

@@ -1,0 +1,60 @@
+import type { Translation } from '../../translation';
+import type { dailyMessages as english } from '../en/daily';
+
+export const dailyMessages: Translation<typeof english> = {
+	history: 'Verlauf',
+	settings: 'Einstellungen',
+	status: {
+		under: 'Heute noch verfügbar',
+		near: 'Nah am Tageslimit',
+		over: 'Heute überzogen',
+	},
+	spent: '{{amount}} ausgegeben',
+	ofFund: 'von {{amount}}',
+	fundUsed: 'Ausgegebener Anteil des Tagesbudgets',
+	daysLeft_one: 'Noch {{count}} Tag',
+	daysLeft_other: 'Noch {{count}} Tage',
+	nothingSpent: 'Heute noch nichts ausgegeben',
+	noIncome: 'Trag dein Einkommen ein, um dein Tagesbudget zu sehen.',
+	addIncome: 'Einnahme hinzufügen',
+	stateBalance: 'Oder gib ein, was übrig ist',
+	note: {
+		onPlan: 'Genau im Plan. Was du nicht ausgibst, erhöht die nächsten Tage.',
+		short: 'Dir fehlen {{amount}} bis {{date}}',
+		closingUnder: 'Der Tag endet {{amount}} im Plus.',
+		closingOver: 'Der Tag endet {{amount}} im Minus.',
+		closingEven: 'Der Tag endet genau im Budget.',
+		tomorrowStarts: 'Morgen beginnt mit {{amount}}.',
+		monthEnds: 'Der Monat endet mit {{amount}}.',
+		fromTomorrow: 'Ab morgen: {{amount}}',
+		billSetAside: '{{name}}: {{amount}} heute fällig, schon zurückgelegt.',
+		abovePlan: {
+			spending: '{{amount}} über Plan: Du hast bisher weniger ausgegeben.',
+			bills: '{{amount}} über Plan: Deine Fixkosten sind gesunken.',
+			income: '{{amount}} über Plan: Du hattest zusätzliche Einnahmen.',
+			deposit: '{{amount}} über Plan: Es ging weniger in den Tresor.',
+			adjustment: '{{amount}} über Plan: Dein Stand wurde nach oben angepasst.',
+		},
+		belowPlan: {
+			spending: '{{amount}} unter Plan: Du hast bisher mehr ausgegeben.',
+			bills: '{{amount}} unter Plan: Deine Fixkosten sind gestiegen.',
+			income: '{{amount}} unter Plan: Deine Einnahmen sind gesunken.',
+			deposit: '{{amount}} unter Plan: Du hast in den Tresor eingezahlt.',
+			adjustment: '{{amount}} unter Plan: Dein Stand wurde nach unten angepasst.',
+		},
+	},
+	closeMonth: {
+		action: '{{month}} abschließen',
+		surplus: '{{amount}} sind übrig geblieben.',
+		deficit: 'Am Ende fehlten {{amount}}.',
+	},
+	gap: {
+		action: 'Meinen Stand korrigieren',
+		message: 'Eine Weile wurde nichts erfasst, die Zahl ist vielleicht zu hoch.',
+	},
+	missingRate: {
+		action: 'Kurs eingeben',
+		message: '{{name}} ({{amount}}) braucht einen Kurs, um zu zählen.',
+		none: 'Alle wiederkehrenden Posten haben einen Kurs.',
+	},
+};

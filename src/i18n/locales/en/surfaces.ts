@@ -1,0 +1,1 @@
+export const surfacesMessages = {} as const;

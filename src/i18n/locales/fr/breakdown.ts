@@ -1,0 +1,40 @@
+import type { Translation } from '../../translation';
+import type { breakdownMessages as english } from '../en/breakdown';
+
+export const breakdownMessages: Translation<typeof english> = {
+	title: 'Détail',
+	built: 'Le calcul du jour',
+	parts: {
+		recurringIncome: 'Revenus',
+		extraIncome: 'Revenus ponctuels',
+		spreadIncome: 'Part des revenus étalés',
+		bills: 'Charges',
+		reserved: 'Mis de côté pour des charges à venir',
+		released: 'Mis de côté les mois précédents',
+		spreadCosts: 'Part des achats étalés',
+		startingBalance: 'Avant vos débuts',
+		adjustments: 'Ajustements',
+		deposits: 'Déposé au coffre',
+		spent: 'Dépensé avant aujourd’hui',
+	},
+	adjustmentsHint: 'Corrections, reliquats reportés et porte-monnaie',
+	pendingIncome: '{{amount}} pas encore reçus',
+	pendingChange: 'Modifié aujourd’hui',
+	pendingChangeHint: 'Compte à partir de demain',
+	pool: 'Reste pour le quotidien',
+	daysRemaining: 'Jours restants',
+	fund: 'Budget du jour',
+	spentToday: 'Dépensé aujourd’hui',
+	leftover: 'Reliquat du mois',
+	ifStopNow: 'Si vous arrêtez maintenant',
+	ifAllUsed: 'Si vous dépensez tout aujourd’hui',
+	alreadyUsed: 'Déjà dépensé',
+	days: 'Chaque jour face au plan',
+	plan: 'Plan {{amount}}',
+	chartLabel:
+		'Dépenses par jour face à un plan de {{plan}}. Jours au-dessus du plan : {{above}} sur {{total}}.',
+	dayFund: 'Budget {{amount}}',
+	underPlan: '{{amount}} sous le plan',
+	overPlan: '{{amount}} au-dessus du plan',
+	onPlan: 'Dans le plan',
+};

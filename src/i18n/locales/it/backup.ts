@@ -1,0 +1,4 @@
+import type { Translation } from '../../translation';
+import type { backupMessages as english } from '../en/backup';
+
+export const backupMessages: Translation<typeof english> = {};

@@ -1,0 +1,40 @@
+import type { Translation } from '../../translation';
+import type { breakdownMessages as english } from '../en/breakdown';
+
+export const breakdownMessages: Translation<typeof english> = {
+	title: 'Dettaglio',
+	built: 'Come si calcola oggi',
+	parts: {
+		recurringIncome: 'Entrate',
+		extraIncome: 'Entrate extra',
+		spreadIncome: 'Quota di entrate ripartite',
+		bills: 'Spese fisse',
+		reserved: 'Accantonato per spese future',
+		released: 'Accantonato nei mesi scorsi',
+		spreadCosts: 'Quota di acquisti ripartiti',
+		startingBalance: 'Prima di iniziare',
+		adjustments: 'Rettifiche',
+		deposits: 'Versato in cassaforte',
+		spent: 'Speso prima di oggi',
+	},
+	adjustmentsHint: 'Correzioni, avanzi riportati e portafogli',
+	pendingIncome: '{{amount}} non ancora arrivati',
+	pendingChange: 'Modificato oggi',
+	pendingChangeHint: 'Conta da domani',
+	pool: 'Resta per le spese quotidiane',
+	daysRemaining: 'Giorni rimasti',
+	fund: 'Budget di oggi',
+	spentToday: 'Speso oggi',
+	leftover: 'Avanzo del mese',
+	ifStopNow: 'Se ti fermi ora',
+	ifAllUsed: 'Se oggi usi tutto',
+	alreadyUsed: 'Già usato',
+	days: 'Ogni giorno e il piano',
+	plan: 'Piano {{amount}}',
+	chartLabel:
+		'Spesa giornaliera rispetto a un piano di {{plan}}. Giorni sopra il piano: {{above}} su {{total}}.',
+	dayFund: 'Budget {{amount}}',
+	underPlan: '{{amount}} sotto il piano',
+	overPlan: '{{amount}} sopra il piano',
+	onPlan: 'In linea con il piano',
+};

@@ -1,0 +1,56 @@
+import type { Translation } from '../../translation';
+import type { errorsMessages as english } from '../en/errors';
+
+export const errorsMessages: Translation<typeof english> = {
+	saveFailed:
+		'Salvataggio non riuscito: non è cambiato nulla. Controlla lo spazio libero sul telefono e riprova.',
+	readFailed: 'Impossibile leggere questi dati.',
+	unexpected: 'Qualcosa è andato storto in questa schermata. I tuoi dati sono al sicuro.',
+	amount: {
+		empty: 'Inserisci un importo.',
+		malformed: 'Non è un importo. Usa cifre e una sola virgola.',
+		zero: 'L’importo deve essere maggiore di zero.',
+		negative: 'L’importo non può essere negativo.',
+		tooLarge: 'L’importo non può superare {{limit}}.',
+		tooPrecise: 'Usa al massimo due decimali.',
+		notWhole: 'Gli importi in {{currency}} non hanno decimali.',
+		divisionByZero: 'Non si può dividere per zero.',
+	},
+	decimal: {
+		empty: 'Inserisci un numero.',
+		malformed: 'Non è un numero. Usa cifre e una sola virgola.',
+		zero: 'Il numero deve essere maggiore di zero.',
+		negative: 'Il numero non può essere negativo.',
+		tooLarge: 'Questo numero è troppo grande.',
+		tooPrecise: 'Questo numero ha troppi decimali.',
+	},
+	recordNotFound: 'Questo elemento non esiste più.',
+	nameBlank: 'Inserisci un nome.',
+	nameTooLong: 'Un nome può avere al massimo {{maxNameLength}} caratteri.',
+	nameDuplicate: 'Questo nome è già in uso.',
+	noteTooLong: 'Una nota può avere al massimo {{maxNoteLength}} caratteri.',
+	dateInvalid: 'Scegli una data valida, dal 1990 in poi.',
+	dateTooFarAhead: 'Scegli una data entro i prossimi due anni.',
+	dayOfMonthInvalid: 'Scegli un giorno da 1 a 31.',
+	rateRequired: 'Inserisci il cambio.',
+	periodClosed: 'Quel mese è chiuso e non si può modificare.',
+	periodNotEnded: 'Un mese si può chiudere solo dopo il suo ultimo giorno.',
+	periodAlreadyClosed: 'Quel mese è già chiuso.',
+	earlierPeriodOpen: 'Chiudi prima i mesi precedenti.',
+	postingOutsidePeriod: 'Una voce ricorrente deve restare nel suo mese e non andare oltre oggi.',
+	spreadInvalid:
+		'Si possono ripartire solo spese ed entrate del budget principale, da 2 a 24 mesi.',
+	lastCategory: 'Tieni almeno una categoria.',
+	walletOverdrawn: 'Il portafoglio andrebbe sotto zero. Contiene {{available}}.',
+	walletFundsSpent:
+		'Spese successive di questo portafoglio sono state calcolate con questo denaro. Eliminale prima.',
+	walletNotEmpty: 'Sposta il denaro rimasto prima di archiviare questo portafoglio.',
+	walletArchived: 'Quel portafoglio è archiviato. Riattivalo prima.',
+	vaultOverdrawn: 'La cassaforte andrebbe sotto zero. Contiene {{available}}.',
+	vaultCurrencyFixed: 'La valuta della cassaforte è fissa dopo il primo movimento.',
+	targetDatePast: 'Scegli una data dopo oggi.',
+	convertedAmountZero: 'Con questo cambio l’importo è zero.',
+	convertedAmountTooLarge: 'Con questo cambio l’importo è troppo alto. Controlla il cambio.',
+	currencyUnchanged: 'È già la tua valuta principale.',
+	monthDamaged: 'I dati di quel mese sono danneggiati. Ripristina un backup per modificarlo.',
+};

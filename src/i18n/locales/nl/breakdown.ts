@@ -1,0 +1,40 @@
+import type { Translation } from '../../translation';
+import type { breakdownMessages as english } from '../en/breakdown';
+
+export const breakdownMessages: Translation<typeof english> = {
+	title: 'Opbouw',
+	built: 'Zo is vandaag opgebouwd',
+	parts: {
+		recurringIncome: 'Inkomsten',
+		extraIncome: 'Extra inkomsten',
+		spreadIncome: 'Deel van gespreide inkomsten',
+		bills: 'Vaste lasten',
+		reserved: 'Opzijgezet voor latere lasten',
+		released: 'In eerdere maanden opzijgezet',
+		spreadCosts: 'Deel van gespreide aankopen',
+		startingBalance: 'Voordat je begon',
+		adjustments: 'Bijstellingen',
+		deposits: 'In de kluis gestort',
+		spent: 'Vóór vandaag uitgegeven',
+	},
+	adjustmentsHint: 'Correcties, doorgeschoven overschot en portemonnees',
+	pendingIncome: '{{amount}} is nog niet binnen',
+	pendingChange: 'Vandaag gewijzigd',
+	pendingChangeHint: 'Telt vanaf morgen',
+	pool: 'Over voor dagelijkse uitgaven',
+	daysRemaining: 'Resterende dagen',
+	fund: 'Dagbudget',
+	spentToday: 'Vandaag uitgegeven',
+	leftover: 'Overschot van deze maand',
+	ifStopNow: 'Als je nu stopt',
+	ifAllUsed: 'Als je vandaag alles opmaakt',
+	alreadyUsed: 'Al opgemaakt',
+	days: 'Elke dag naast het plan',
+	plan: 'Plan {{amount}}',
+	chartLabel:
+		'Uitgaven per dag naast een plan van {{plan}}. Dagen boven plan: {{above}} van {{total}}.',
+	dayFund: 'Budget {{amount}}',
+	underPlan: '{{amount}} onder plan',
+	overPlan: '{{amount}} boven plan',
+	onPlan: 'Volgens plan',
+};

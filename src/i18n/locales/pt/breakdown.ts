@@ -1,0 +1,40 @@
+import type { Translation } from '../../translation';
+import type { breakdownMessages as english } from '../en/breakdown';
+
+export const breakdownMessages: Translation<typeof english> = {
+	title: 'Detalhes',
+	built: 'Como hoje é calculado',
+	parts: {
+		recurringIncome: 'Receitas',
+		extraIncome: 'Receitas extras',
+		spreadIncome: 'Parte de receitas divididas',
+		bills: 'Contas',
+		reserved: 'Reservado para contas futuras',
+		released: 'Reservado em meses anteriores',
+		spreadCosts: 'Parte de compras divididas',
+		startingBalance: 'Antes de você começar',
+		adjustments: 'Ajustes de saldo',
+		deposits: 'Guardado no cofre',
+		spent: 'Gasto antes de hoje',
+	},
+	adjustmentsHint: 'Correções, sobras transferidas e transferências de carteiras',
+	pendingIncome: '{{amount}} ainda não entrou',
+	pendingChange: 'Alterado hoje',
+	pendingChangeHint: 'Conta a partir de amanhã',
+	pool: 'Resta para o dia a dia',
+	daysRemaining: 'Dias restantes',
+	fund: 'Verba de hoje',
+	spentToday: 'Gasto hoje',
+	leftover: 'Sobra deste mês',
+	ifStopNow: 'Se parar agora',
+	ifAllUsed: 'Se usar tudo de hoje',
+	alreadyUsed: 'Já usado',
+	days: 'Cada dia e o plano',
+	plan: 'Plano {{amount}}',
+	chartLabel:
+		'Gastos por dia ante um plano de {{plan}}. Dias acima do plano: {{above}} de {{total}}.',
+	dayFund: 'Verba {{amount}}',
+	underPlan: '{{amount}} abaixo do plano',
+	overPlan: '{{amount}} acima do plano',
+	onPlan: 'No plano',
+};

@@ -1,0 +1,4 @@
+import type { Translation } from '../../translation';
+import type { currencyMessages as english } from '../en/currency';
+
+export const currencyMessages: Translation<typeof english> = {};

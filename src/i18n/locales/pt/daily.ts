@@ -1,0 +1,60 @@
+import type { Translation } from '../../translation';
+import type { dailyMessages as english } from '../en/daily';
+
+export const dailyMessages: Translation<typeof english> = {
+	history: 'Histórico',
+	settings: 'Ajustes',
+	status: {
+		under: 'Resta para hoje',
+		near: 'Perto do limite de hoje',
+		over: 'Acima do limite de hoje',
+	},
+	spent: '{{amount}} gastos',
+	ofFund: 'de {{amount}}',
+	fundUsed: 'Parte gasta da verba de hoje',
+	daysLeft_one: 'Falta {{count}} dia',
+	daysLeft_other: 'Faltam {{count}} dias',
+	nothingSpent: 'Nenhum gasto hoje',
+	noIncome: 'Adicione sua receita para ver quanto pode gastar por dia.',
+	addIncome: 'Adicionar receita',
+	stateBalance: 'Ou informe quanto resta',
+	note: {
+		onPlan: 'Dentro do plano. O que você não gastar aumenta os próximos dias.',
+		short: 'Faltam {{amount}} até {{date}}',
+		closingUnder: 'O dia fecha {{amount}} abaixo.',
+		closingOver: 'O dia fecha {{amount}} acima.',
+		closingEven: 'O dia fecha exatamente na verba.',
+		tomorrowStarts: 'Amanhã começa com {{amount}}.',
+		monthEnds: 'O mês termina com {{amount}}.',
+		fromTomorrow: 'A partir de amanhã: {{amount}}',
+		billSetAside: '{{name}}: {{amount}} vence hoje, já reservado.',
+		abovePlan: {
+			spending: '{{amount}} acima do plano: você gastou menos antes.',
+			bills: '{{amount}} acima do plano: suas contas diminuíram.',
+			income: '{{amount}} acima do plano: entrou receita extra.',
+			deposit: '{{amount}} acima do plano: foi menos para o cofre.',
+			adjustment: '{{amount}} acima do plano: seu saldo foi ajustado para cima.',
+		},
+		belowPlan: {
+			spending: '{{amount}} abaixo do plano: você gastou mais antes.',
+			bills: '{{amount}} abaixo do plano: uma conta entrou ou aumentou.',
+			income: '{{amount}} abaixo do plano: sua receita diminuiu.',
+			deposit: '{{amount}} abaixo do plano: você guardou no cofre.',
+			adjustment: '{{amount}} abaixo do plano: seu saldo foi ajustado para baixo.',
+		},
+	},
+	closeMonth: {
+		action: 'Fechar {{month}}',
+		surplus: 'Terminou com sobra de {{amount}}.',
+		deficit: 'Terminou faltando {{amount}}.',
+	},
+	gap: {
+		action: 'Corrigir meu saldo',
+		message: 'Nada foi registrado por um tempo, então o valor pode estar alto demais.',
+	},
+	missingRate: {
+		action: 'Digitar o câmbio',
+		message: '{{name}} ({{amount}}) precisa de um câmbio para entrar na conta.',
+		none: 'Todos os itens recorrentes têm câmbio.',
+	},
+};
