@@ -1,0 +1,5 @@
+export type NotificationPermission = 'granted' | 'undetermined' | 'denied';
+
+export type NotificationService = {
+	getPermission(): Promise<NotificationPermission>;
+};
