@@ -1,0 +1,46 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { Icon } from '../ui/icon';
+import { Row } from '../ui/row';
+
+type ExpandableRowProps = {
+	label: string;
+	value: string;
+	icon?: LucideIcon;
+	renderPicker: (collapse: () => void) => ReactNode;
+};
+
+/** A row that opens its picker in place, so that no sheet opens on a sheet. */
+export function ExpandableRow({
+	label,
+	value,
+	icon,
+	renderPicker,
+}: ExpandableRowProps): ReactElement {
+	const [isExpanded, setIsExpanded] = useState(false);
+
+	function togglePicker(): void {
+		Keyboard.dismiss();
+		setIsExpanded(!isExpanded);
+	}
+
+	return (
+		<>
+			<Row
+				icon={icon}
+				title={label}
+				value={value}
+				aria-expanded={isExpanded}
+				trailing={<Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} />}
+				onPress={togglePicker}
+			/>
+			{isExpanded && (
+				<View className="bg-band">{renderPicker(() => setIsExpanded(false))}</View>
+			)}
+		</>
+	);
+}

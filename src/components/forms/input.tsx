@@ -1,0 +1,71 @@
+import {
+	useEffect,
+	useImperativeHandle,
+	useRef,
+	useState,
+	type ReactElement,
+	type ReactNode,
+	type Ref,
+} from 'react';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+
+import { usePalette } from '@/theme/use-palette';
+
+export type InputHandle = { focus: () => void };
+
+export type InputProps = Omit<TextInputProps, 'onFocus' | 'onBlur'> & {
+	'aria-label': string;
+	hasError?: boolean;
+	leading?: ReactNode;
+	trailing?: ReactNode;
+	ref?: Ref<InputHandle>;
+};
+
+const IS_WEB = Platform.OS === 'web';
+
+function getBorderClass(hasError: boolean, isFocused: boolean): string {
+	if (hasError) return 'border-over';
+	return isFocused ? 'border-accent' : 'border-rule';
+}
+
+/** The one text input, in its filled box. */
+export function Input({
+	hasError = false,
+	leading,
+	trailing,
+	autoFocus,
+	className = 'font-regular text-input',
+	ref,
+	...props
+}: InputProps): ReactElement {
+	const palette = usePalette();
+	const inputRef = useRef<TextInput & HTMLInputElement>(null);
+	const [isFocused, setIsFocused] = useState(false);
+	useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
+
+	// A browser's own autofocus scrolls a sheet that is still sliding in.
+	useEffect(() => {
+		if (autoFocus && IS_WEB) inputRef.current?.focus({ preventScroll: true });
+	}, [autoFocus]);
+
+	return (
+		<View
+			className={`flex-row items-center gap-2 rounded-field border bg-band px-3.5 ${getBorderClass(hasError, isFocused)}`}
+		>
+			{leading}
+			<TextInput
+				{...props}
+				ref={inputRef}
+				aria-invalid={hasError}
+				autoFocus={autoFocus && !IS_WEB}
+				placeholderTextColor={palette.muted}
+				cursorColor={palette.accent}
+				selectionColor={Platform.select({ ios: palette.accent })}
+				onFocus={() => setIsFocused(true)}
+				onBlur={() => setIsFocused(false)}
+				className={`min-h-12 min-w-0 flex-1 px-0 py-2 text-ink web:outline-none ${className}`}
+			/>
+			{trailing}
+		</View>
+	);
+}
