@@ -1,0 +1,1 @@
+export { MissingRateSheet as default } from '@/screens/daily/missing-rate-sheet';
