@@ -41,7 +41,10 @@ export function parseCopies(files: readonly { id: string; name: string }[]): Bac
 }
 
 /** Returns the copies written under `backupKey`, latest first, without duplicate uploads. */
-export function listCopiesOfKey(copies: readonly BackupCopy[], backupKey: string): BackupCopy[] {
+export function listCopiesOfKey(
+	copies: readonly BackupCopy[],
+	backupKey: string | undefined
+): BackupCopy[] {
 	const copiesByName = new Map(
 		copies
 			.filter((copy) => copy.backupKey === backupKey)

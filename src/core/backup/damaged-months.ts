@@ -1,0 +1,52 @@
+/** The two ways out of a damaged month file: take the month from a backup, or give it up. */
+import type { Month } from '../calendar';
+import {
+	EMPTY_MONTH,
+	getMonthRecords,
+	listStoredMonths,
+	requireMonths,
+	updateMonth,
+	type Ledger,
+} from '../ledger/ledger';
+import type { MonthRecords } from '../records/month';
+
+/** No backup holds the current version of a damaged month. */
+export class RepairUnavailableError extends Error {}
+
+/** Needs every month, because damage is only detected when a month is read. */
+export function listDamagedMonths(ledger: Ledger): readonly Month[] {
+	requireMonths(ledger, listStoredMonths(ledger.head));
+	return ledger.damagedMonths ?? [];
+}
+
+function replaceDamagedMonths(ledger: Ledger, getRecords: (month: Month) => MonthRecords): Ledger {
+	return listDamagedMonths(ledger).reduce<Ledger>(
+		(current, month) =>
+			updateMonth(
+				{ ...current, months: { ...current.months, [month]: EMPTY_MONTH } },
+				month,
+				() => getRecords(month)
+			),
+		{ ...ledger, damagedMonths: [] }
+	);
+}
+
+export function discardDamagedMonths(ledger: Ledger): Ledger {
+	return replaceDamagedMonths(ledger, () => EMPTY_MONTH);
+}
+
+/**
+ * Copies only the damaged months from `backup`, so that later entries stay.
+ * Throws if the backup has a different main currency, or a different entry count in such a month.
+ */
+export function repairDamagedMonths(ledger: Ledger, backup: Ledger): Ledger {
+	return replaceDamagedMonths(ledger, (month) => {
+		const isCurrent =
+			backup.head.settings.mainCurrency === ledger.head.settings.mainCurrency &&
+			backup.head.monthSummaries[month]?.transactionCount ===
+				ledger.head.monthSummaries[month]?.transactionCount;
+		if (!isCurrent)
+			throw new RepairUnavailableError(`The backup does not match month ${month}`);
+		return getMonthRecords(backup, month);
+	});
+}

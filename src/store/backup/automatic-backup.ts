@@ -1,0 +1,108 @@
+/** Decides when a copy is written, and records why one could not be. */
+import { Mutex } from 'async-mutex';
+import type { StoreApi } from 'zustand/vanilla';
+
+import { listDamagedMonths } from '@/core/backup/damaged-months';
+import { getLocalTime } from '@/core/calendar';
+import { RuleError } from '@/core/rule-error';
+import { DocumentError } from '@/db/document/document-error';
+import { CloudError } from '@/services/cloud/cloud-storage';
+
+import type { AppCore } from '../app-core';
+import { reportBackgroundError } from '../background-error';
+import type { LedgerState } from '../ledger/ledger-state';
+import { subscribeToChanges } from '../ledger/subscribe-to-changes';
+import { getOrCreateBackupKey } from './backup-key';
+import type { BackupState, PauseReason } from './backup-state';
+import { uploadCopy } from './cloud-copies';
+import { getCommittedReader } from './ledger-document';
+
+/** The changes within this interval share one copy. */
+const MERGE_INTERVAL_MS = 2000;
+
+type BackupOptions = { isForced?: boolean };
+
+type AutomaticBackup = {
+	subscribe(): void;
+	/** Writes a copy unless the last commit already has one. Never rejects. */
+	backUpNow(): Promise<void>;
+	/** Writes a copy even if the last commit has one. Never rejects. */
+	forceBackup(): Promise<void>;
+	waitUntilIdle(): Promise<void>;
+};
+
+export function hasDamagedRecords({ ledger, rolledBackTo }: LedgerState): boolean {
+	return rolledBackTo !== undefined || Boolean(ledger?.damagedMonths?.length);
+}
+
+function getPauseReason(error: unknown): PauseReason {
+	if (error instanceof CloudError) return error.code;
+	if (error instanceof DocumentError) return 'recordsTooLarge';
+	if (error instanceof RuleError && error.code === 'monthDamaged') return 'recordsDamaged';
+	return 'recordsUnreadable';
+}
+
+export function createAutomaticBackup(app: AppCore, state: StoreApi<BackupState>): AutomaticBackup {
+	const { ledger, preferences, services } = app;
+	const mutex = new Mutex();
+	let mergeTimer: ReturnType<typeof setTimeout> | undefined;
+
+	async function attemptBackup({ isForced }: BackupOptions): Promise<void> {
+		const isConnected = await services.cloud.isConnected();
+		state.setState({ isConnected });
+		if (!isConnected || !preferences.getState().backupEnabled) return;
+		if (ledger.getState().status !== 'ready') return;
+		if (hasDamagedRecords(ledger.getState())) throw new RuleError('monthDamaged');
+
+		const commitId = ledger.database.getCommitId();
+		const { lastCopy, pause } = state.getState();
+		if (commitId === lastCopy?.commitId && !pause && !isForced) return;
+
+		state.setState({ isUploading: true });
+		// The reader is pinned before the key is read, so restored records never get a retired key.
+		const reader = getCommittedReader(app);
+		const backupKey = await getOrCreateBackupKey(services, state);
+		const createdAt = await uploadCopy(app, reader, backupKey);
+		if (state.getState().backupKey !== backupKey) return;
+		state.setState({
+			lastCopy: { commitId, createdAt: createdAt.toISOString() },
+			pause: undefined,
+		});
+	}
+
+	async function recordPause(error: unknown): Promise<void> {
+		const reason = getPauseReason(error);
+		const sinceDay =
+			state.getState().pause?.sinceDay ?? getLocalTime(services.clock.getNow()).today;
+		state.setState({ pause: { reason, sinceDay } });
+		// Publishes the damaged months, so that the screens can name them.
+		if (reason === 'recordsDamaged')
+			await ledger.readLedger(listDamagedMonths).catch(reportBackgroundError);
+	}
+
+	function runBackup(options: BackupOptions = {}): Promise<void> {
+		clearTimeout(mergeTimer);
+		mergeTimer = undefined;
+		return mutex.runExclusive(async () => {
+			await attemptBackup(options).catch(recordPause);
+			state.setState({ isUploading: false });
+		});
+	}
+
+	return {
+		backUpNow: () => runBackup(),
+		forceBackup: () => runBackup({ isForced: true }),
+		waitUntilIdle: () => mutex.waitForUnlock(),
+		subscribe() {
+			subscribeToChanges(ledger, () => {
+				mergeTimer ??= setTimeout(() => void runBackup(), MERGE_INTERVAL_MS);
+			});
+			services.lifecycle.onChange((isForeground) => {
+				if (!isForeground) void runBackup();
+			});
+			preferences.subscribe(({ backupEnabled }, previous) => {
+				if (backupEnabled && !previous.backupEnabled) void runBackup();
+			});
+		},
+	};
+}

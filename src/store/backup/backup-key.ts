@@ -1,0 +1,27 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Services } from '@/services/services';
+
+import type { BackupState } from './backup-state';
+
+/**
+ * A key is valid only while the secure store and the app's own storage agree on it. The iOS
+ * keychain outlives a reinstall, and the app's storage can be transferred to another phone.
+ */
+export async function getOrCreateBackupKey(
+	{ secureStorage, createId }: Services,
+	state: StoreApi<BackupState>
+): Promise<string> {
+	const { backupKey } = state.getState();
+	if (backupKey === (await secureStorage.getItem('backupKey'))) return backupKey;
+
+	const newKey = createId();
+	state.setState({ backupKey: newKey });
+	await secureStorage.setItem('backupKey', newKey);
+	return newKey;
+}
+
+/** The existing copies then belong to another key, so they are never pruned. */
+export function retireBackupKey(state: StoreApi<BackupState>): void {
+	state.setState({ backupKey: undefined, lastCopy: undefined, pause: undefined });
+}
