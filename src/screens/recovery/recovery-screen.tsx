@@ -1,5 +1,82 @@
-import type { ReactElement } from 'react';
+import { router } from 'expo-router';
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
 
+import { Button } from '@/components/ui/button';
+import { Confirmation } from '@/components/ui/confirmation';
+import { ErrorText } from '@/components/ui/error-text';
+import { Screen } from '@/components/ui/screen';
+import { useAction } from '@/hooks/use-action';
+import { useApp } from '@/hooks/use-app';
+import { useI18n } from '@/i18n/use-i18n';
+
+import { StatusPanel } from '../backup/status-panel';
+
+/** Shown in place of the app when the records exist but cannot be opened. */
 export function RecoveryScreen(): ReactElement | null {
-	return null;
+	const { t } = useI18n();
+	const { ledger } = useApp();
+	const status = useStore(ledger, (state) => state.status);
+	const { runAction, isRunning, errorMessage } = useAction();
+	const [isConfirmingErase, setIsConfirmingErase] = useState(false);
+	if (status !== 'damaged' && status !== 'unreadable' && status !== 'newerVersion') return null;
+
+	const isDamaged = status === 'damaged';
+	const retryButton = (
+		<Button
+			variant={isDamaged ? 'secondary' : 'primary'}
+			label={t('common.retry')}
+			testID="recovery-retry"
+			disabled={isRunning}
+			onPress={() => runAction(ledger.openLedger)}
+		/>
+	);
+	const restoreButton = (
+		<Button
+			variant={isDamaged ? 'primary' : 'secondary'}
+			label={t('backup.restore.title')}
+			testID="recovery-restore"
+			onPress={() => router.push('/restore')}
+		/>
+	);
+	const eraseControl = isConfirmingErase ? (
+		<Confirmation
+			message={t('backup.recovery.eraseQuestion')}
+			confirm={{
+				label: t('backup.recovery.eraseConfirm'),
+				onPress: () => runAction(ledger.eraseLedger),
+			}}
+			cancel={{ label: t('common.cancel'), onPress: () => setIsConfirmingErase(false) }}
+		/>
+	) : (
+		<Button
+			variant="plain"
+			label={t('backup.recovery.erase')}
+			testID="recovery-erase"
+			onPress={() => setIsConfirmingErase(true)}
+		/>
+	);
+
+	return (
+		<Screen variant="root">
+			<View className="grow justify-center py-10">
+				<StatusPanel
+					icon={status === 'newerVersion' ? CircleArrowUp : TriangleAlert}
+					title={t(`backup.recovery.${status}.title`)}
+					detail={t(`backup.recovery.${status}.detail`)}
+					headingLevel={1}
+				>
+					{/* Unreadable and newer records may be intact, so erasing them is not offered. */}
+					{isDamaged && restoreButton}
+					{retryButton}
+					{status === 'unreadable' && restoreButton}
+					{isDamaged && eraseControl}
+					<ErrorText message={errorMessage} className="text-center" />
+				</StatusPanel>
+			</View>
+		</Screen>
+	);
 }

@@ -1,4 +1,169 @@
 import type { Translation } from '../../translation';
 import type { backupMessages as english } from '../en/backup';
 
-export const backupMessages: Translation<typeof english> = {};
+export const backupMessages: Translation<typeof english> = {
+	title: 'Backup',
+	status: {
+		current: 'Alles gesichert',
+		uploading: 'Backup läuft\u00A0…',
+		waiting: 'Noch kein Backup',
+		paused: 'Backups pausiert',
+		notConnected: 'Backup nicht verbunden',
+		off: 'Backups sind aus',
+	},
+	activeDetail: 'Nach jeder Änderung wird eine Kopie in {{provider}} gespeichert.',
+	offDetail: 'Neue Änderungen sind nur auf diesem Handy. Geht es verloren, sind sie weg.',
+	automatic: 'Automatisches Backup',
+	lastBackup: 'Letztes Backup',
+	noneYet: 'Noch keins',
+	retention:
+		'Evenday behält die neueste Kopie, zwei Wochen lang eine pro Tag und ein Jahr lang eine pro Monat.',
+	connect: '{{provider}} verbinden',
+	disconnect: '{{provider}} trennen',
+	connected: '{{provider}} ist verbunden',
+	offer: 'Kostenloses automatisches Backup, falls du dein Handy verlierst.',
+	pausedSince: 'Änderungen seit dem {{date}} sind nicht gesichert.',
+	usePhoneData: 'Daten dieses Handys verwenden',
+	usePhoneDataDetail: 'Macht sie zum neuesten Backup',
+	phoneDataKept: 'Die Daten dieses Handys bleiben',
+	deleteAll: 'Alle Cloud-Kopien löschen',
+	deleteAllQuestion:
+		'Alle Evenday-Backups in {{provider}} löschen, auch die anderer Handys? Das lässt sich nicht rückgängig machen. Dieses Handy behält seine Daten, Backups werden ausgeschaltet.',
+	copiesDeleted: 'Kopien gelöscht',
+	problems: {
+		iCloudOff:
+			'iCloud ist nicht verfügbar. Melde dich in den Einstellungen deines Handys an und aktiviere iCloud Drive für Evenday.',
+		notConnected:
+			'Backups liegen in einem versteckten Ordner in deinem {{provider}}. Deine anderen Dateien sieht Evenday nicht.',
+		signInExpired: 'Evenday hat keinen Zugriff mehr auf {{provider}}. Verbinde es erneut.',
+		signInFailed:
+			'Die Anmeldung bei {{provider}} hat nicht geklappt. Versuch es später noch einmal.',
+		offline: '{{provider}} ist nicht erreichbar. Prüfe deine Internetverbindung.',
+		storageFull: 'Dein {{provider}} ist voll. Gib Speicher frei und versuch es noch einmal.',
+		phoneFull:
+			'Die Kopie wurde nicht gespeichert. Gib Speicher auf diesem Handy frei und versuch es noch einmal.',
+		serviceUnavailable:
+			'{{provider}} antwortet nicht. Versuch es in ein paar Minuten noch einmal.',
+		fileNotFound: 'Diese Kopie ist nicht mehr in {{provider}}. Wähle eine andere.',
+		downloadPending:
+			'{{provider}} lädt diese Kopie noch. Bleib online und versuch es in einer Minute noch einmal.',
+		recordsDamaged: 'Beschädigte Daten ersetzen nie dein letztes Backup.',
+		recordsUnreadable:
+			'Die Daten auf diesem Handy ließen sich nicht lesen. Versuch es noch einmal oder starte es neu.',
+		recordsTooLarge:
+			'Deine Daten sind größer als die {{maxSize}}, die in ein Backup passen. Exportiere sie als CSV, um eine Kopie zu haben.',
+	},
+	restore: {
+		band: 'Wiederherstellen',
+		title: 'Backup wiederherstellen',
+		olderCopy: 'Ältere Kopie wiederherstellen',
+		fromFile: 'Aus Datei wiederherstellen',
+		fromFileDetail: 'Ein JSON-Export von iPhone oder Android',
+		file: 'Datei',
+		safetyCopy: 'Zurück zu den vorherigen Daten',
+		safetyCopyDetail: 'Sicherheitskopie: {{time}}',
+		safetyCopyRestored: 'Vorherige Daten wiederhergestellt',
+		restored: 'Backup wiederhergestellt',
+		failed: 'Das Backup wurde nicht wiederhergestellt, nichts hat sich geändert. Prüfe den freien Speicher und versuch es noch einmal.',
+		checking: 'Backup wird geprüft\u00A0…',
+		restoring: 'Wird wiederhergestellt\u00A0…',
+		noCopies: 'Keine Backups gefunden',
+		noCopiesDetail: 'Prüfe, ob du bei {{provider}} dasselbe Konto wie zuvor nutzt.',
+		otherAccount: 'Anderes Konto verwenden',
+		thisPhone: 'Dieses Handy',
+		otherInstall: 'Frühere Daten oder anderes Handy',
+		latest: 'Neuestes Backup',
+		copyDetail_one: '{{entries}} Eintrag · {{size}}',
+		copyDetail_other: '{{entries}} Einträge · {{size}}',
+		showOlder_one: '{{count}} ältere Kopie anzeigen',
+		showOlder_other: '{{count}} ältere Kopien anzeigen',
+		deleteGroup_one: 'Diese Kopie löschen',
+		deleteGroup_other: 'Diese Kopien löschen',
+		deleteGroupQuestion_one:
+			'{{count}} Kopie aus {{provider}} löschen? Das lässt sich nicht rückgängig machen.',
+		deleteGroupQuestion_other:
+			'{{count}} Kopien aus {{provider}} löschen? Das lässt sich nicht rückgängig machen.',
+	},
+	size: {
+		kilobytes: '{{value}}\u00A0kB',
+		megabytes: '{{value}}\u00A0MB',
+	},
+	conflict: {
+		found: 'Weiteres Backup gefunden',
+		foundDetail: '{{time}} · Vergleiche es mit diesem Handy.',
+		title: 'Welche Daten behalten?',
+		intro: 'Auf diesem Handy gibt es schon Daten. Das Backup würde sie ganz ersetzen.',
+		entries: 'Einträge',
+		latestEntry: 'Letzter Eintrag',
+		noEntry: 'Keiner',
+		useBackup: 'Backup verwenden',
+		footnote:
+			'So oder so geht nichts verloren: Das Backup bleibt erhalten, und du kannst die Wiederherstellung rückgängig machen.',
+	},
+	refusals: {
+		empty: 'Diese Datei ist leer.',
+		tooLarge: 'Diese Datei ist größer als die erlaubten {{maxSize}}.',
+		tooDeep: 'Diese Datei ist für ein Evenday-Backup zu tief verschachtelt.',
+		truncated: 'Dieses Backup ist unvollständig: Das Ende fehlt.',
+		foreign: 'Diese Datei ist kein Evenday-Backup.',
+		newerVersion:
+			'Dieses Backup stammt aus einer neueren Evenday-Version. Aktualisiere zuerst die App.',
+		malformed: 'Dieses Backup enthält einen ungültigen Wert.',
+		brokenReference:
+			'Dieses Backup verweist auf etwas, das darin fehlt, etwa eine Kategorie oder Geldbörse.',
+		duplicateId: 'Dieses Backup enthält dasselbe Element doppelt.',
+		periodsNotContiguous: 'Die Monate in diesem Backup überschneiden sich oder haben Lücken.',
+	},
+	nothingChanged: 'Auf diesem Handy hat sich nichts geändert.',
+	refusalLocation: 'Fundstelle: {{path}}',
+	damage: {
+		title: 'Einige Daten sind beschädigt',
+		months: 'Die Einträge für {{months}} sind nicht lesbar.',
+		rolledBack: 'Die letzten Änderungen gingen verloren. Letzter intakter Stand: {{time}}.',
+		repair: 'Aus Backup reparieren',
+		repaired: 'Daten repariert',
+		repairUnavailable:
+			'Kein Backup passt zu den beschädigten Einträgen. Stelle eine ganze Kopie wieder her oder mach ohne sie weiter.',
+		accept: 'Ohne diese Daten weitermachen',
+		acceptQuestion:
+			'Ohne die beschädigten Daten weitermachen? Deine bisherigen Backups bleiben, und neue werden erstellt.',
+	},
+	recovery: {
+		unreadable: {
+			title: 'Deine Daten lassen sich nicht öffnen',
+			detail: 'Der Speicher dieses Handys hat nicht geantwortet. Nichts wurde gelöscht. Versuch es noch einmal oder starte das Handy neu.',
+		},
+		damaged: {
+			title: 'Deine Daten sind beschädigt',
+			detail: 'Evenday kann seine Dateien auf diesem Handy nicht lesen und hat sie nicht verändert. Ein Backup oder eine exportierte Datei bringt deine Daten zurück.',
+		},
+		newerVersion: {
+			title: 'Aktualisiere Evenday',
+			detail: 'Deine Daten stammen aus einer neueren Evenday-Version. Sie sind unverändert und öffnen sich nach dem Update.',
+		},
+		erase: 'Löschen und neu anfangen',
+		eraseQuestion:
+			'Die Evenday-Daten auf diesem Handy löschen? Das lässt sich nicht rückgängig machen. Deine Cloud-Backups bleiben.',
+		eraseConfirm: 'Löschen',
+	},
+	export: {
+		title: 'Export',
+		json: {
+			band: 'Alles',
+			detail: 'Einträge, Wiederkehrendes, Geldbörsen, Tresor, Anlagen und Einstellungen in einer Datei. „Aus Datei wiederherstellen“ liest sie auf iPhone oder Android wieder ein.',
+			action: 'Als JSON exportieren',
+		},
+		csv: {
+			band: 'Für Tabellen',
+			detail: 'Eine Zeile pro Eintrag, mit Datum, Betrag, Kategorie und Notiz. Für Excel, Numbers oder Google Tabellen.',
+			action: 'Als CSV exportieren',
+		},
+		preparing: 'Datei wird erstellt\u00A0…',
+		unlock: 'Der Export gehört zu Premium',
+		unlockDetail: 'Cloud-Backup und Wiederherstellen sind immer kostenlos.',
+		footnote: 'Exportierte Dateien sind nicht verschlüsselt. Wer eine bekommt, kann sie lesen.',
+		failed: 'Die Datei wurde nicht erstellt. Prüfe den freien Speicher und versuch es noch einmal.',
+		damaged:
+			'Einige Einträge sind nicht lesbar, die Datei wäre unvollständig. Repariere sie zuerst unter Backup.',
+	},
+};

@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { Button } from '@/components/ui/button';
+import { Confirmation } from '@/components/ui/confirmation';
+import { ErrorText } from '@/components/ui/error-text';
+import { useApp } from '@/hooks/use-app';
+import { useI18n } from '@/i18n/use-i18n';
+
+import { useBackupAction } from '../backup/use-backup-action';
+
+/** The choices for records that opened with a damaged month or with rolled-back changes. */
+export function DamageActions(): ReactElement {
+	const { t } = useI18n();
+	const { backup, ledger, toasts } = useApp();
+	const { runAction, isRunning, errorMessage } = useBackupAction();
+	const [isConfirming, setIsConfirming] = useState(false);
+	const hasDamagedMonths = useStore(ledger, (state) =>
+		Boolean(state.ledger?.damagedMonths?.length)
+	);
+	const hasCopy = useStore(backup, (state) => state.lastCopy !== undefined);
+	const canRepair = hasDamagedMonths && hasCopy;
+
+	async function repairFromBackup(): Promise<void> {
+		await backup.repairFromBackup();
+		toasts.showToast({ message: t('backup.damage.repaired') });
+	}
+
+	return (
+		<>
+			{canRepair && (
+				<Button
+					label={t('backup.damage.repair')}
+					testID="damage-repair"
+					disabled={isRunning}
+					onPress={() => runAction(repairFromBackup)}
+				/>
+			)}
+			<Button
+				variant={canRepair ? 'secondary' : 'primary'}
+				label={t('backup.restore.title')}
+				onPress={() => router.push('/restore')}
+			/>
+			{isConfirming ? (
+				<Confirmation
+					message={t('backup.damage.acceptQuestion')}
+					confirm={{
+						label: t('common.continue'),
+						onPress: () => runAction(backup.acceptDataLoss),
+					}}
+					cancel={{ label: t('common.cancel'), onPress: () => setIsConfirming(false) }}
+				/>
+			) : (
+				<Button
+					variant="plain"
+					label={t('backup.damage.accept')}
+					testID="damage-accept"
+					onPress={() => setIsConfirming(true)}
+				/>
+			)}
+			<ErrorText message={errorMessage} className="text-center" />
+		</>
+	);
+}
