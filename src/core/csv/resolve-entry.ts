@@ -11,24 +11,12 @@ import type { ScannedRow } from './scan-rows';
 import { unescapeSpreadsheetText } from './spreadsheet-text';
 import type { SkipReason, StatementEntry, StatementSettings } from './statement';
 import { getCell, type ColumnMapping } from './table';
+import { cleanText, truncateText } from './text-cell';
 
 type FileContext = { header: string[]; settings: StatementSettings; signUsage: SignUsage };
 
 /** At most this many digits of minor units keep the total of the largest file a safe integer. */
 const MAX_AMOUNT_DIGITS = 10;
-
-/** Removes a spreadsheet escape, control characters and the padding of fixed-width exports. */
-function cleanText(cell: string): string {
-	return unescapeSpreadsheetText(cell)
-		.replace(/[^!-~\u00a1-\uffff]+/g, ' ')
-		.trim();
-}
-
-/** Never cuts between the halves of a surrogate pair. */
-function truncateText(text: string, maxLength: number): string {
-	if (text.length <= maxLength) return text;
-	return `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`;
-}
 
 function joinNote({ row, continuationRows }: ScannedRow, columns: ColumnMapping): string {
 	const parts = [row, ...continuationRows]

@@ -10,7 +10,7 @@ import type { Transaction } from '../records/month';
 import { createCategoryFinder } from './category-names';
 import { appendToGroup } from './groups';
 import { getImportKey } from './match-entries';
-import type { ImportRow } from './plan-import';
+import { isEntryHistoryOnly } from './plan-import';
 
 export type ImportBatch = {
 	/** The prefix of every id in the batch. */
@@ -20,7 +20,7 @@ export type ImportBatch = {
 };
 
 export type ImportSelection = {
-	rows: readonly ImportRow[];
+	entries: readonly StatementEntry[];
 	/** Must cover `listUnratedCurrencies`; a missing rate is refused with `rateRequired`. */
 	ratesToMain: Partial<Record<Currency, DecimalString>>;
 	newCategoryNames: readonly string[];
@@ -68,7 +68,7 @@ function valueEntry(
 }
 
 export async function buildImportBatch(
-	{ rows, ratesToMain, newCategoryNames }: ImportSelection,
+	{ entries, ratesToMain, newCategoryNames }: ImportSelection,
 	{ head, importId, timestamp, getCategoryName }: BatchContext,
 	reportProgress: ProgressReporter
 ): Promise<ImportBatch> {
@@ -81,7 +81,8 @@ export async function buildImportBatch(
 	const findCategory = createCategoryFinder([...head.categories, ...categories], getCategoryName);
 	const transactionsByMonth = new Map<Month, Transaction[]>();
 
-	await visitInChunks(rows, reportProgress, ({ entry, isHistoryOnly }) => {
+	await visitInChunks(entries, reportProgress, (entry) => {
+		const category = findCategory(entry.categoryName);
 		const { day, time, kind, amount, currency, note } = entry;
 		const { rateToMain, amountMain } = valueEntry(
 			entry,
@@ -98,10 +99,10 @@ export async function buildImportBatch(
 			currency,
 			rateToMain,
 			amountMain,
-			note,
-			categoryId: findCategory(entry.categoryName)?.id,
+			note: note || (category ? '' : entry.categoryName),
+			categoryId: category?.id,
 			spread: kind === 'refund' ? undefined : entry.exportDetails?.spread,
-			historyOnly: isHistoryOnly || undefined,
+			historyOnly: isEntryHistoryOnly(head, entry) || undefined,
 			importKey: getImportKey(entry),
 		});
 	});

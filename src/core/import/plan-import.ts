@@ -1,15 +1,8 @@
 /** What importing a statement would do: which rows are new, already recorded or history only. */
 import { isDayClosed } from '../budget/periods';
 import { isHistoryOnlyDay } from '../budget/stated-balance';
-import {
-	addDays,
-	getEarlierDay,
-	getLaterDay,
-	isDayInRange,
-	type Day,
-	type DayRange,
-} from '../calendar';
-import { mapInChunks, scaleProgress, type ProgressReporter } from '../csv/progress';
+import { addDays, getEarlierDay, getLaterDay, isDayInRange, type DayRange } from '../calendar';
+import { scaleProgress, visitInChunks, type ProgressReporter } from '../csv/progress';
 import type { SkippedRow, Statement, StatementEntry } from '../csv/statement';
 import { getEntryDayRange } from '../input/dates';
 import type { Ledger } from '../ledger/ledger';
@@ -17,14 +10,13 @@ import type { Head } from '../records/head';
 import { listMatchCandidates, type MatchCandidate } from './match-candidates';
 import { matchEntries } from './match-entries';
 
-export type ImportRow = {
-	entry: StatementEntry;
-	/** A row with a match starts unselected. */
-	match: MatchCandidate | undefined;
-	isHistoryOnly: boolean;
-};
+export type ImportRow = { entry: StatementEntry; match: MatchCandidate | undefined };
 
-export type ImportPlan = { rows: ImportRow[]; skippedRows: SkippedRow[] };
+export const ROW_GROUPS = ['counted', 'historyOnly', 'matched'] as const;
+
+export type RowGroup = (typeof ROW_GROUPS)[number];
+export type GroupedRows = Record<RowGroup, ImportRow[]>;
+export type ImportPlan = { groups: GroupedRows; skippedRows: SkippedRow[] };
 
 /** An entry whose date was moved further than this beyond the file's dates is not matched. */
 const SEARCH_MARGIN_DAYS = 45;
@@ -39,8 +31,8 @@ export function getSearchRange(head: Head, { entries }: Statement): DayRange {
 }
 
 /** True before set-up, before the latest stated balance and within a closed period. */
-function isSettledDay(head: Head, day: Day): boolean {
-	return isHistoryOnlyDay(head, day) || isDayClosed(head, day);
+export function isEntryHistoryOnly(head: Head, { day, exportDetails }: StatementEntry): boolean {
+	return exportDetails?.isOutsidePool || isHistoryOnlyDay(head, day) || isDayClosed(head, day);
 }
 
 export async function planImport(
@@ -66,16 +58,24 @@ export async function planImport(
 		head.settings.mainCurrency,
 		scaleProgress(reportProgress, 0.1, 0.9)
 	);
-	const rows = await mapInChunks(entries, scaleProgress(reportProgress, 0.9, 1), (entry) => ({
-		entry,
-		match: matches.get(entry),
-		isHistoryOnly: entry.exportDetails?.isOutsidePool === true || isSettledDay(head, entry.day),
-	}));
-	return { rows, skippedRows: statement.skippedRows.concat(outOfRangeRows) };
+	const groups: GroupedRows = { counted: [], historyOnly: [], matched: [] };
+	await visitInChunks(entries, scaleProgress(reportProgress, 0.9, 1), (entry) => {
+		const match = matches.get(entry);
+		const unmatchedGroup = isEntryHistoryOnly(head, entry) ? 'historyOnly' : 'counted';
+		groups[match ? 'matched' : unmatchedGroup].push({ entry, match });
+	});
+	return { groups, skippedRows: statement.skippedRows.concat(outOfRangeRows) };
 }
 
-/** `toggledRows` are the rows whose proposed selection the user has reversed. */
+/** A row starts selected unless it has a match. `toggledRows` are those that the user reversed. */
 export function isRowSelected(row: ImportRow, toggledRows: ReadonlySet<ImportRow>): boolean {
 	const isProposed = row.match === undefined;
 	return toggledRows.has(row) ? !isProposed : isProposed;
+}
+
+export function listSelectedEntries(
+	rows: readonly ImportRow[],
+	toggledRows: ReadonlySet<ImportRow>
+): StatementEntry[] {
+	return rows.filter((row) => isRowSelected(row, toggledRows)).map(({ entry }) => entry);
 }

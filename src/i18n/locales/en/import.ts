@@ -1,1 +1,147 @@
-export const importMessages = {} as const;
+export const importMessages = {
+	title: 'Import',
+	chooseFile: 'Choose a CSV file',
+	intro: {
+		source: {
+			title: 'Bring your history along',
+			detail: 'Use a CSV file from your bank, another budget app or Evenday.',
+		},
+		preview: {
+			title: 'Check it first',
+			detail: 'You see every row and the totals before anything is saved.',
+		},
+		duplicates: {
+			title: 'Nothing counts twice',
+			detail: 'Rows that match your entries, pay or bills start unticked.',
+		},
+		limits: 'The file is read on this phone and is never uploaded. It can have up to {{maxRows}} rows and {{maxMegabytes}} MB.',
+	},
+	progress: {
+		reading: 'Reading the file',
+		saving: 'Importing',
+	},
+	readFailed: 'The file couldn’t be read. Save it to this phone and try again.',
+	refusals: {
+		fileTooLarge: 'This file is larger than {{maxMegabytes}} MB. Export a shorter date range.',
+		tooManyRows: 'This file has more than {{maxRows}} rows. Export a shorter date range.',
+		rowTooLong: 'Row {{row}} is too long to be a transaction. Check that this is a CSV file.',
+		encodingUnsupported: 'This file isn’t readable text. Save it as CSV (UTF-8) and try again.',
+		quoteUnclosed:
+			'A quotation mark in row {{row}} is never closed. Fix that row or export the file again.',
+		noRows: 'This file has no transactions. Choose another one.',
+		noTable:
+			'No table of dates and amounts was found. Choose a CSV export, not a PDF or an Excel file.',
+	},
+	rowNumber: 'Row {{row}}',
+	moneyOut: 'Money out',
+	moneyIn: 'Money in',
+	questions: {
+		title_one: 'One question',
+		title_other: 'A few questions',
+		dateOrder: 'Which date is “{{value}}”?',
+		decimalMark: 'How much is “{{value}}”?',
+		sign: 'Are amounts like “{{value}}” money out or money in?',
+	},
+	dateOrders: {
+		dayFirst: 'Day first',
+		monthFirst: 'Month first',
+		yearFirst: 'Year first',
+	},
+	decimalMarks: {
+		dot: 'Decimal point',
+		comma: 'Decimal comma',
+	},
+	format: {
+		band: 'Format',
+		dateOrder: 'Dates',
+		decimalMark: 'Numbers',
+		sign: 'Positive amounts',
+		currency: 'File’s currency',
+	},
+	columns: {
+		title: 'Columns and format',
+		band: 'Columns',
+		unnamed: 'Column {{number}}',
+		none: 'None',
+		hint: 'Choose one amount column, or one each for money out and money in.',
+		apply: 'Update preview',
+	},
+	roles: {
+		date: 'Date',
+		amount: 'Amount',
+		debit: 'Money out',
+		credit: 'Money in',
+		direction: 'Debit or credit',
+		note: 'Note',
+		memo: 'Second note',
+		category: 'Category',
+		currency: 'Currency',
+	},
+	preview: {
+		title: 'Preview',
+		groups: 'Rows to show',
+		selectAll: 'Select all',
+		empty: 'No row could be read. See why under skipped rows, or change the columns.',
+		nothingSelected: 'Nothing to import',
+		submit_one: 'Import {{total}} entry',
+		submit_other: 'Import {{total}} entries',
+		addCategories_one: 'Add {{count}} category',
+		addCategories_other: 'Add {{count}} categories',
+		excessCategories_one:
+			'{{count}} category is over your limit. Its entries are imported without one.',
+		excessCategories_other:
+			'{{count}} categories are over your limit. Their entries are imported without one.',
+	},
+	groups: {
+		counted: {
+			label: 'New',
+			detail: 'These count in your budget, each on its own date.',
+		},
+		historyOnly: {
+			label: 'History only',
+			detail: 'These change no figure. They date from before set-up or your last stated balance, or from a closed month.',
+		},
+		matched: {
+			label: 'Already here',
+			detail: 'Evenday seems to have these already. Tick any that are separate payments.',
+		},
+	},
+	matches: {
+		imported: 'Imported before',
+		entry: 'Logged on {{date}}: {{amount}}',
+		recurring: 'Recurring: {{name}}, {{amount}}',
+		vault: 'Vault movement of {{date}}',
+		wallet: 'Wallet transfer of {{date}}',
+	},
+	skippedRows: 'Skipped rows',
+	skipReasons: {
+		dateMissing: 'No date',
+		dateInvalid: 'Date not recognised',
+		dateOutOfRange: 'Date too far back or ahead',
+		amountMissing: 'No amount',
+		amountInvalid: 'Amount not recognised',
+		amountZero: 'Amount is zero',
+		amountTooLarge: 'Amount too large',
+		currencyUnknown: 'Unknown currency',
+		directionUnknown: 'Unclear whether out or in',
+		transfer: 'Transfer between accounts',
+		unsettled: 'Pending or cancelled',
+		balance: 'Balance or total',
+	},
+	rates: {
+		title_one: 'Exchange rate',
+		title_other: 'Exchange rates',
+		message:
+			'Rows in another currency are converted to {{currency}} once, at the rate you confirm here.',
+	},
+	result: {
+		headline_one: '{{total}} entry imported',
+		headline_other: '{{total}} entries imported',
+		counted: 'Counted in your budget',
+		unselected: 'Left unticked',
+		categories: 'New categories',
+		historyLimit: 'Entries before {{date}} are saved too. You can view them with Premium.',
+		done: 'Done',
+		toast: 'File imported',
+	},
+} as const;
