@@ -1,5 +1,5 @@
 module.exports = {
-	testEnvironment: 'node',
+	testEnvironment: '<rootDir>/test/environment.js',
 	testMatch: ['**/__tests__/**/*.test.{ts,tsx}'],
 	// The app's Babel config adds NativeWind's JSX runtime, which needs a React Native host.
 	transform: {

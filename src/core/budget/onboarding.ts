@@ -8,7 +8,7 @@ import { saveRecurringItem } from '../recurring/items';
 import { saveVaultMovement } from '../vault/movements';
 import { createPeriodContaining, getCurrentPeriod, getPeriodStartDay } from './periods';
 import { runChange } from './run-change';
-import { correctBalance, getCurrentBalance, saveAdjustment } from './stated-balance';
+import { correctBalance, saveAdjustment } from './stated-balance';
 
 export type OnboardingInput = {
 	mainCurrency: Currency;
@@ -120,6 +120,6 @@ export function createLedger(input: OnboardingInput, context: ChangeContext): Le
 		context
 	);
 	const { balance } = input;
-	if (balance === undefined || balance === getCurrentBalance(ledger)) return ledger;
+	if (balance === undefined) return ledger;
 	return runChange(ledger, (current) => correctBalance(current, balance, context), context);
 }
