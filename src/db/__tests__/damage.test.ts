@@ -102,6 +102,15 @@ describe('a damaged month', () => {
 		expect(await disk.reopen()).toEqual(ROLLBACK_RESULT);
 	});
 
+	test('is named when it passed the size check at open', async () => {
+		const disk = createTestDisk();
+		await disk.commitAll(ONE_MONTH_LEDGER, createTenYearLedger());
+
+		disk.damageNewestFile('2019-03', DAMAGE_TYPES['zero-filled']);
+
+		expect(await disk.reopen()).toMatchObject({ damagedMonths: ['2019-03'] });
+	});
+
 	test('makes a reader reject, so that no backup omits it', async () => {
 		const { disk, database } = await createDiskWithOldMay();
 

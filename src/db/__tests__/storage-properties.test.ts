@@ -8,6 +8,7 @@ import { FLUSH_WINDOW_MS } from '../find-generation';
 const stepsArbitrary = fc.array(
 	fc.record({
 		action: fc.constantFrom('add', 'add', 'add', 'replace', 'restoreSafetyCopy', 'restart'),
+		// Opening verifies at most three months by content.
 		day: fc.constantFrom('2027-04-01', '2027-05-01', '2027-06-01'),
 		delayMs: fc.integer({ min: 0, max: FLUSH_WINDOW_MS }),
 	}),

@@ -1,5 +1,8 @@
 import fc from 'fast-check';
 
+import { getLocalTime } from '@/core/calendar';
+
+import { createSampleLedger, SAMPLE_PRESETS } from '../../../../dev/samples/sample-ledger';
 import { ledgerArbitrary, MAX_GENERATED_COUNT } from '../../../../test/storage/ledger-arbitrary';
 import { DOCUMENT_CONTEXT, serializeLedger } from '../../../../test/storage/test-documents';
 import { EMPTY_LEDGER, TWO_MONTH_LEDGER } from '../../../../test/storage/test-ledgers';
@@ -16,6 +19,12 @@ test('export then restore returns the same records', async () => {
 			expect(result).toEqual({ ok: true, ledger, preferences, summary: expect.anything() });
 		})
 	);
+});
+
+test('a ledger built by the budget rules restores unchanged', async () => {
+	const ledger = createSampleLedger(getLocalTime(new Date(createdAt)), SAMPLE_PRESETS.fewMonths);
+
+	expect(await parseDocument(await serializeLedger(ledger))).toHaveProperty('ledger', ledger);
 });
 
 test('no amount is written as a JSON number', async () => {

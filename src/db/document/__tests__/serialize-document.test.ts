@@ -1,7 +1,10 @@
 import { openSampleRecords } from '../../../../test/storage/format-v1-sample';
-import { DOCUMENT_CONTEXT, serializeLedger } from '../../../../test/storage/test-documents';
+import {
+	createLedgerReader,
+	DOCUMENT_CONTEXT,
+	serializeLedger,
+} from '../../../../test/storage/test-documents';
 import { addExpense, createTenYearLedger } from '../../../../test/storage/test-ledgers';
-import { createLedgerReader } from '../../ledger-reader';
 import { serializeDocument } from '../serialize-document';
 
 const DATA_MODEL_FIELDS = {
