@@ -1,16 +1,17 @@
+import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
+import { LANGUAGES } from './src/i18n/languages';
+import { PALETTES } from './src/theme/palette';
 
-const LANGUAGES = {
-	ios: ['en', 'pt-BR', 'de', 'fr', 'it', 'nl'],
-	android: ['en', 'pt', 'de', 'fr', 'it', 'nl'],
-};
-const PINE = '#1F6B5C';
+const { light, dark } = PALETTES;
+/** Xcode and Siri identify Brazilian Portuguese by its region. */
+const APPLE_LANGUAGES = LANGUAGES.map((language) => (language === 'pt' ? 'pt-BR' : language));
 /** Widgets and the watch draw outside React Native, so they bundle their own copies. */
 const SURFACE_FONT_PATHS = [
 	'./node_modules/@expo-google-fonts/lexend/400Regular/Lexend_400Regular.ttf',
-	'./node_modules/@expo-google-fonts/lexend/700Bold/Lexend_700Bold.ttf',
+	'./node_modules/@expo-google-fonts/lexend/600SemiBold/Lexend_600SemiBold.ttf',
 ];
 
 // A publisher supplies these through the environment; see docs/releasing.md.
@@ -41,7 +42,7 @@ const config: ExpoConfig = {
 	version,
 	orientation: 'portrait',
 	userInterfaceStyle: 'automatic',
-	primaryColor: PINE,
+	primaryColor: light.accent,
 	icon: './assets/images/icon.png',
 	ios: {
 		bundleIdentifier: bundleId,
@@ -72,7 +73,7 @@ const config: ExpoConfig = {
 		adaptiveIcon: {
 			foregroundImage: './assets/images/adaptive-icon.png',
 			monochromeImage: './assets/images/monochrome-icon.png',
-			backgroundColor: PINE,
+			backgroundColor: light.accent,
 		},
 	},
 	web: {
@@ -84,23 +85,26 @@ const config: ExpoConfig = {
 		'./plugins/without-unused-capabilities',
 		'expo-router',
 		'expo-background-task',
-		['expo-localization', { supportedLocales: LANGUAGES }],
-		['expo-notifications', { icon: './assets/images/notification-icon.png', color: PINE }],
+		['expo-localization', { supportedLocales: { ios: APPLE_LANGUAGES, android: LANGUAGES } }],
+		[
+			'expo-notifications',
+			{ icon: './assets/images/notification-icon.png', color: light.accent },
+		],
 		['expo-secure-store', { faceIDPermission: false }],
 		[
 			'expo-splash-screen',
 			{
 				image: './assets/images/splash-light.png',
 				imageWidth: 180,
-				backgroundColor: '#FFFDF8',
-				dark: { image: './assets/images/splash-dark.png', backgroundColor: '#16140F' },
+				backgroundColor: light.ground,
+				dark: { image: './assets/images/splash-dark.png', backgroundColor: dark.ground },
 			},
 		],
 		'react-native-cloud-storage',
 		'@bacons/apple-targets',
 		[
 			'./plugins/with-apple-surfaces',
-			{ appGroup, languages: LANGUAGES.ios, fontPaths: SURFACE_FONT_PATHS },
+			{ appGroup, languages: APPLE_LANGUAGES, fontPaths: SURFACE_FONT_PATHS },
 		],
 		['react-native-android-widget', { widgets: [androidWidget], fonts: SURFACE_FONT_PATHS }],
 		['./plugins/with-android-shortcuts', { packageName: bundleId }],

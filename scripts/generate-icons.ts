@@ -4,15 +4,17 @@ import path from 'node:path';
 
 import { Resvg } from '@resvg/resvg-js';
 
+import { PALETTES } from '@/theme/palette';
+
 const ASSETS_DIRECTORY = path.join(__dirname, '..', 'assets');
 const FONT_FILES = [
 	require.resolve('@expo-google-fonts/lexend/400Regular/Lexend_400Regular.ttf'),
-	require.resolve('@expo-google-fonts/lexend/700Bold/Lexend_700Bold.ttf'),
+	require.resolve('@expo-google-fonts/lexend/600SemiBold/Lexend_600SemiBold.ttf'),
 ];
 
-const PINE = '#1F6B5C';
-const LIGHT_PINE = '#6CC4AE';
-const CREAM = '#F6F1E7';
+const PINE = PALETTES.light.accent;
+const LIGHT_PINE = PALETTES.dark.accent;
+const CREAM = PALETTES.light.band;
 const WHITE = '#FFFFFF';
 const BLACK = '#000000';
 
