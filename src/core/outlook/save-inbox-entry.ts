@@ -2,11 +2,11 @@
  * Saves an entry made outside the app, once, on the day it was made: 40.00 logged at 23:58 and
  * delivered twice the next morning is one expense of the day before.
  */
-import { getWritableDay, isDayClosed } from '../budget/periods';
+import { getCurrentPeriod, getWritableDay, isDayClosed } from '../budget/periods';
 import { getEarlierDay, getLaterDay, isDayInRange, type Day } from '../calendar';
 import { getEntryDayRange } from '../input/dates';
 import { listRecords, type ChangeContext, type Ledger } from '../ledger/ledger';
-import type { DecimalString } from '../money';
+import type { Currency, DecimalString } from '../money';
 import type { Head } from '../records/head';
 import { saveTransaction } from '../transactions/save';
 import type { InboxEntry } from './inbox-entry';
@@ -25,17 +25,25 @@ function isSaved(ledger: Ledger, entry: InboxEntry, day: Day): boolean {
 	return listRecords(ledger, 'transactions', range).some(({ id }) => id === entry.id);
 }
 
-/** `rateToMain` is required if the main currency has changed since the entry was made. */
-export function saveInboxEntry(
-	ledger: Ledger,
-	entry: InboxEntry & { rateToMain?: DecimalString },
-	context: ChangeContext
-): Ledger {
+/**
+ * An entry is foreign only if the main currency has changed since it was made. That change gave
+ * a rate to the recurring items and transactions in the former currency.
+ */
+function findRateToMain(ledger: Ledger, currency: Currency): DecimalString | undefined {
+	const { head } = ledger;
+	if (currency === head.settings.mainCurrency) return undefined;
+	const transactions = listRecords(ledger, 'transactions', getCurrentPeriod(head));
+	return [...head.recurringItems, ...transactions].find((record) => record.currency === currency)
+		?.rateToMain;
+}
+
+export function saveInboxEntry(ledger: Ledger, entry: InboxEntry, context: ChangeContext): Ledger {
 	const { head } = ledger;
 	const day = getTransactionDay(head, entry, context.today);
 	if (isSaved(ledger, entry, day)) return ledger;
 
-	const { id, amount, currency, rateToMain } = entry;
+	const { id, amount, currency } = entry;
+	const rateToMain = findRateToMain(ledger, currency);
 	const time = day === entry.day ? entry.time : undefined;
 	// A restore may have replaced the categories since the entry was made.
 	const categoryId = head.categories.find((category) => category.id === entry.categoryId)?.id;

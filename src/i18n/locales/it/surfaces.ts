@@ -1,4 +1,118 @@
 import type { Translation } from '../../translation';
 import type { surfacesMessages as english } from '../en/surfaces';
 
-export const surfacesMessages: Translation<typeof english> = {};
+export const surfacesMessages: Translation<typeof english> = {
+	labels: {
+		leftToday: 'Resta oggi',
+		nearLimit: 'Vicino al limite',
+		overToday: 'Oltre il limite',
+		spentOfFund: '{spent} spesi su {fund}',
+		tomorrow: 'Domani {amount}',
+		leftSentence: 'Oggi restano {amount}.',
+		overSentence: 'Oggi {amount} oltre il limite.',
+		loggedSentence: 'Ho aggiunto {amount} a {category}.',
+		saveFailed: 'Impossibile salvare la spesa. Riprova.',
+		logExpense: 'Nuova spesa',
+		next: 'Scegli una categoria',
+		deleteDigit: 'Cancella l’ultima cifra',
+		waitingForPhone: 'Salvato qui. Passa all’iPhone appena è vicino.',
+		lockedTitle: 'Widget bloccato',
+		lockedMessage: 'Sbloccalo con Evenday Premium.',
+		staleTitle: 'Apri Evenday',
+		staleMessage: 'Apri l’app sul telefono per vedere il budget di oggi.',
+		morningTitle: 'Buongiorno',
+	},
+	amountRefused:
+		'Non ho registrato nulla. Indica un importo da {{min}} a {{max}}, senza decimali in più.',
+	notSetUp: {
+		title: 'Ancora nessun budget',
+		message: 'Tocca per configurare Evenday.',
+	},
+	title: 'Widget e scorciatoie',
+	preview: 'Anteprima del widget',
+	widgetsBand: 'Widget',
+	freeBand: 'Sempre gratis',
+	access: {
+		trial_one: 'Resta {{count}} giorno di prova gratuita.',
+		trial_other: 'Restano {{count}} giorni di prova gratuita.',
+		trialAction: 'Tieni i widget con Premium',
+		locked: 'La prova gratuita è terminata.',
+		lockedAction: 'Sblocca i widget con Premium',
+		premium: 'I widget sono sbloccati con Premium.',
+		legacy: 'Ci sei dall’inizio, quindi i widget restano gratis.',
+	},
+	add: {
+		widget: 'Aggiungi il widget',
+		tile: 'Aggiungi il riquadro',
+		noPrompt: 'Se non c’è ancora, segui i passaggi qui sopra.',
+	},
+	guides: {
+		iosHome: {
+			title: 'Schermata Home',
+			summary: 'Quanto resta oggi e + per registrare',
+			step1: 'Tieni premuta la schermata Home, poi tocca Modifica e Aggiungi widget.',
+			step2: 'Scegli Evenday e una dimensione. Quello largo mostra anche domani e le categorie recenti.',
+		},
+		lockScreen: {
+			title: 'Schermata di blocco',
+			summary: 'Lo vedi senza sbloccare',
+			step1: 'Tieni premuta la schermata di blocco, tocca Personalizza e poi l’area dei widget.',
+			step2: 'Scegli Evenday e aggiungi “Resta oggi”, il pulsante + o entrambi.',
+		},
+		watchFace: {
+			title: 'Quadrante',
+			summary: 'Quanto resta, al polso',
+			step1: 'Tieni premuto il quadrante, tocca Modifica e scorri fino alle complicazioni.',
+			step2: 'Toccane una e scegli Evenday.',
+		},
+		siri: {
+			title: 'Siri',
+			summary: '“Aggiungi a alimentari in Evenday”',
+			step1: 'Dillo con una qualsiasi delle tue categorie. Siri chiede l’importo, lo registra e ti dice quanto resta.',
+			step2: 'Solo per controllare, chiedi “Quanto resta in Evenday?”',
+		},
+		control: {
+			title: 'Centro di Controllo',
+			summary: 'Registra da qualsiasi app',
+			step1: 'Con iOS 18 o successivo, apri il Centro di Controllo e tocca + e Aggiungi un controllo.',
+			step2: 'Cerca Evenday e scegli “Nuova spesa”.',
+		},
+		actionButton: {
+			title: 'Tasto Azione',
+			summary: 'Registra senza aprire l’app',
+			step1: 'Nelle Impostazioni dell’iPhone, apri Tasto Azione e scorri fino a Comando rapido.',
+			step2: 'Scegli Evenday e “Registra una spesa”. La trovi anche nell’app Comandi.',
+		},
+		watchApp: {
+			title: 'Apple Watch',
+			summary: 'Registra anche lontano dall’iPhone',
+			step1: 'Apri l’app Watch sull’iPhone e installa Evenday.',
+			step2: 'Sull’orologio tocca +, digita l’importo e scegli una categoria. Arriva da solo sull’iPhone.',
+		},
+		androidHome: {
+			title: 'Schermata Home',
+			summary: 'Quanto resta oggi e + per registrare',
+			step1: 'Tieni premuta la schermata Home e tocca Widget.',
+			step2: 'Trascina Evenday al suo posto. Allungalo per vedere anche domani.',
+		},
+		tile: {
+			title: 'Impostazioni rapide',
+			summary: 'Registra da qualsiasi app o dalla schermata di blocco',
+			step1: 'Scorri due volte dall’alto verso il basso e tocca la matita.',
+			step2: 'Trascina “Nuova spesa” tra i tuoi riquadri. Se il telefono è bloccato, ti chiede prima di sbloccarlo.',
+		},
+		launcher: {
+			title: 'Scorciatoie dell’app',
+			summary: 'Dritto a una categoria recente',
+			step1: 'Tieni premuta l’icona di Evenday.',
+			step2: 'Tocca una scorciatoia o trascinala sulla schermata Home.',
+		},
+		assistant: {
+			title: 'Assistente e tasto laterale',
+			summary: 'Sui telefoni compatibili',
+			step1: 'Chiedi all’assistente di aprire “Nuova spesa” in Evenday e digita l’importo.',
+			step2: 'Per il tasto laterale o il tocco sul retro, scegli Evenday nelle impostazioni dei gesti.',
+		},
+	},
+	linkHint: 'In un’automazione, questo link precompila una spesa. La confermi sempre tu.',
+};

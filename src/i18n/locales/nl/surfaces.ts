@@ -1,4 +1,118 @@
 import type { Translation } from '../../translation';
 import type { surfacesMessages as english } from '../en/surfaces';
 
-export const surfacesMessages: Translation<typeof english> = {};
+export const surfacesMessages: Translation<typeof english> = {
+	labels: {
+		leftToday: 'Vandaag over',
+		nearLimit: 'Bijna op',
+		overToday: 'Boven budget',
+		spentOfFund: '{spent} van {fund} uitgegeven',
+		tomorrow: 'Morgen {amount}',
+		leftSentence: 'Vandaag nog {amount}.',
+		overSentence: 'Vandaag {amount} boven budget.',
+		loggedSentence: '{amount} toegevoegd aan {category}.',
+		saveFailed: 'De uitgave kon niet worden opgeslagen. Probeer het opnieuw.',
+		logExpense: 'Nieuwe uitgave',
+		next: 'Kies een categorie',
+		deleteDigit: 'Laatste cijfer wissen',
+		waitingForPhone: 'Hier opgeslagen. Gaat naar je iPhone zodra die in de buurt is.',
+		lockedTitle: 'Widget vergrendeld',
+		lockedMessage: 'Ontgrendel hem met Evenday Premium.',
+		staleTitle: 'Open Evenday',
+		staleMessage: 'Open de app op je telefoon om je dagbudget te zien.',
+		morningTitle: 'Goedemorgen',
+	},
+	amountRefused:
+		'Er is niets ingevoerd. Noem een bedrag van {{min}} tot {{max}}, zonder extra decimalen.',
+	notSetUp: {
+		title: 'Nog geen budget',
+		message: 'Tik om Evenday in te stellen.',
+	},
+	title: 'Widgets en snelle acties',
+	preview: 'Voorbeeld van de widget',
+	widgetsBand: 'Widgets',
+	freeBand: 'Altijd gratis',
+	access: {
+		trial_one: 'Je proefperiode duurt nog {{count}} dag.',
+		trial_other: 'Je proefperiode duurt nog {{count}} dagen.',
+		trialAction: 'Houd widgets met Premium',
+		locked: 'Je proefperiode is voorbij.',
+		lockedAction: 'Ontgrendel widgets met Premium',
+		premium: 'Widgets zijn ontgrendeld met Premium.',
+		legacy: 'Je was er vroeg bij, dus widgets blijven gratis voor jou.',
+	},
+	add: {
+		widget: 'Widget toevoegen',
+		tile: 'Tegel toevoegen',
+		noPrompt: 'Staat hij er nog niet, volg dan de stappen hierboven.',
+	},
+	guides: {
+		iosHome: {
+			title: 'Beginscherm',
+			summary: 'Wat je vandaag overhebt, met + om in te voeren',
+			step1: 'Houd het beginscherm vast en tik op Wijzig en Voeg widget toe.',
+			step2: 'Kies Evenday en een formaat. De brede toont ook morgen en je recente categorieën.',
+		},
+		lockScreen: {
+			title: 'Toegangsscherm',
+			summary: 'Zichtbaar zonder te ontgrendelen',
+			step1: 'Houd het toegangsscherm vast, tik op Pas aan en dan op het widgetvak.',
+			step2: 'Kies Evenday en voeg ‘Vandaag over’, de knop + of allebei toe.',
+		},
+		watchFace: {
+			title: 'Wijzerplaat',
+			summary: 'Wat je overhebt, op je pols',
+			step1: 'Houd de wijzerplaat vast, tik op Wijzig en veeg naar de complicaties.',
+			step2: 'Tik op een complicatie en kies Evenday.',
+		},
+		siri: {
+			title: 'Siri',
+			summary: '‘Voeg toe aan boodschappen in Evenday’',
+			step1: 'Zeg dit met een van je categorieën. Siri vraagt het bedrag, voert het in en zegt wat je overhebt.',
+			step2: 'Wil je het alleen weten, vraag dan ‘Wat is er over in Evenday?’',
+		},
+		control: {
+			title: 'Bedieningspaneel',
+			summary: 'Invoeren vanuit elke app',
+			step1: 'Open vanaf iOS 18 het bedieningspaneel en tik op + en Voeg regelaar toe.',
+			step2: 'Zoek Evenday en kies ‘Nieuwe uitgave’.',
+		},
+		actionButton: {
+			title: 'Actieknop',
+			summary: 'Invoeren zonder de app te openen',
+			step1: 'Open Actieknop in de instellingen van je iPhone en veeg naar Opdracht.',
+			step2: 'Kies Evenday en ‘Uitgave invoeren’. De taak staat ook in de app Opdrachten.',
+		},
+		watchApp: {
+			title: 'Apple Watch',
+			summary: 'Invoeren, ook zonder je iPhone in de buurt',
+			step1: 'Open de Watch-app op je iPhone en installeer Evenday.',
+			step2: 'Tik op je horloge op +, typ het bedrag en kies een categorie. Het komt vanzelf op je iPhone.',
+		},
+		androidHome: {
+			title: 'Startscherm',
+			summary: 'Wat je vandaag overhebt, met + om in te voeren',
+			step1: 'Houd het startscherm vast en tik op Widgets.',
+			step2: 'Sleep Evenday op zijn plek. Maak hem hoger om ook morgen te zien.',
+		},
+		tile: {
+			title: 'Snelle instellingen',
+			summary: 'Invoeren vanuit elke app of het vergrendelscherm',
+			step1: 'Veeg twee keer omlaag vanaf de bovenrand en tik op het potlood.',
+			step2: 'Sleep ‘Nieuwe uitgave’ naar je tegels. Is je telefoon vergrendeld, dan ontgrendel je hem eerst.',
+		},
+		launcher: {
+			title: 'Snelkoppelingen',
+			summary: 'Direct naar een recente categorie',
+			step1: 'Houd het Evenday-icoon vast.',
+			step2: 'Tik op een snelkoppeling of sleep hem naar het startscherm.',
+		},
+		assistant: {
+			title: 'Assistent en zijknop',
+			summary: 'Op telefoons die dit ondersteunen',
+			step1: 'Vraag je assistent om ‘Nieuwe uitgave’ in Evenday te openen en typ het bedrag.',
+			step2: 'Kies voor de zijknop of een tik op de achterkant Evenday in de instellingen voor gebaren.',
+		},
+	},
+	linkHint: 'In een automatisering vult deze link een uitgave in. Je bevestigt hem nog zelf.',
+};
