@@ -11,7 +11,7 @@ import { convertValue, createExactValue, getAssetValue, type ExactValue } from '
 
 const VAULT_HOLDING_ID = 'vault';
 
-type Inclusion = { isInNetWorth: boolean; isInRunway: boolean };
+export type Inclusion = { isInNetWorth: boolean; isInRunway: boolean };
 
 export type Holding = Inclusion & {
 	id: string;

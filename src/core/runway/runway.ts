@@ -46,9 +46,13 @@ export function computeRunway(inputs: RunwayInputs): Runway {
 	return { status: 'ready', dayCount, endDay: addDays(inputs.day, dayCount) };
 }
 
-/** Returns the most that may be spent a day, bills included, to reach the later `targetDay`. */
-export function getRequiredDailySpend({ assetsMain, day }: RunwayInputs, targetDay: Day): Minor {
-	return divideRoundingDown(assetsMain, countDaysBetween(day, targetDay));
+/** Returns the most that may be spent a day to reach `targetDay`, which must be after `day`. */
+export function getRequiredDailySpend(
+	{ assetsMain, day, bills }: RunwayInputs,
+	targetDay: Day
+): { total: Minor; afterBills: Minor } {
+	const total = divideRoundingDown(assetsMain, countDaysBetween(day, targetDay));
+	return { total, afterBills: total - getDailyAmount(bills) };
 }
 
 function listIncludedHoldings(ledger: Ledger, rates: RatesResponse | undefined): Holding[] {

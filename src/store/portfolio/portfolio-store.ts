@@ -1,7 +1,58 @@
+import { recordSnapshots } from '@/core/portfolio/record-snapshots';
+import type { Portfolio } from '@/core/records/holdings';
+
 import type { AppCore, Feature } from '../app-core';
+import { reportBackgroundError } from '../background-error';
+import { subscribeToChanges } from '../ledger/subscribe-to-changes';
+import { refreshRatesInUse } from '../rate-effects';
+import { createPriceStore, type PriceStore } from './price-store';
 
-export type PortfolioStore = Feature;
+/** Long enough for the screen to show a change before its snapshots are computed. */
+const DEBOUNCE_MS = 400;
 
-export function createPortfolioStore(_app: AppCore): PortfolioStore {
-	return { async start() {}, async refresh() {} };
+export type PortfolioStore = Feature & { prices: PriceStore };
+
+/** Keeps prices and today's snapshots up to date. */
+export function createPortfolioStore(app: AppCore): PortfolioStore {
+	const { ledger, rates, entitlement } = app;
+	const prices = createPriceStore(app);
+	let debounceTimer: ReturnType<typeof setTimeout> | undefined;
+	let refreshedPortfolio: Portfolio | undefined;
+
+	const getPortfolio = (): Portfolio | undefined => ledger.getState().ledger?.head.portfolio;
+
+	async function saveSnapshots(): Promise<void> {
+		if (ledger.getState().status !== 'ready') return;
+		await ledger.applyChange((current) => recordSnapshots(current, rates.getState().table));
+	}
+
+	async function refresh(): Promise<void> {
+		refreshedPortfolio = getPortfolio();
+		await prices.refreshPrices();
+		// After the prices, because a quote may bring a new currency.
+		await refreshRatesInUse(app);
+		await saveSnapshots();
+	}
+
+	/** Only a change to the portfolio may cause a request; any change may move a holding's value. */
+	function scheduleUpdate(): void {
+		clearTimeout(debounceTimer);
+		debounceTimer = setTimeout(() => {
+			const update = getPortfolio() === refreshedPortfolio ? saveSnapshots() : refresh();
+			update.catch(reportBackgroundError);
+		}, DEBOUNCE_MS);
+	}
+
+	async function start(): Promise<void> {
+		await prices.hydrate();
+		subscribeToChanges(ledger, scheduleUpdate);
+		rates.subscribe(scheduleUpdate);
+		entitlement.subscribe(() => void prices.refreshPrices().catch(reportBackgroundError));
+		// The statuses name the user's symbols, so they are erased with the records.
+		ledger.subscribe(({ status }) => {
+			if (status === 'empty') prices.clearState();
+		});
+	}
+
+	return { prices, start, refresh };
 }
