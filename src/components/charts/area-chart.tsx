@@ -42,10 +42,7 @@ type AreaChartProps = {
 /** Fills its parent's width; the caller supplies the gutters. */
 export function AreaChart({ points, tone, label, axisLabels }: AreaChartProps): ReactElement {
 	const [width, setWidth] = useState(0);
-	const positions = useMemo(
-		() => (width > 0 ? getPositions(points, width) : []),
-		[points, width]
-	);
+	const positions = useMemo(() => getPositions(points, width), [points, width]);
 	return (
 		<View
 			accessible

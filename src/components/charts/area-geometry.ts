@@ -15,7 +15,7 @@ export type Position = { x: number; y: number };
 /** Scales `points`, oldest first, to the chart. A constant series runs through the middle. */
 export function getPositions(points: readonly ChartPoint[], width: number): Position[] {
 	const [first, last] = [points[0], points.at(-1)];
-	if (!first || !last) return [];
+	if (!first || !last || width === 0) return [];
 	const startMs = Date.parse(first.day);
 	const durationMs = Date.parse(last.day) - startMs;
 	const minAmount = points.reduce((min, { amount }) => Math.min(min, amount), Infinity);

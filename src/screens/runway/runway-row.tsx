@@ -1,5 +1,29 @@
-import type { ReactElement } from 'react';
+import { router } from 'expo-router';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { useCallback, type ReactElement } from 'react';
 
-export function RunwayRow(): ReactElement | null {
-	return null;
+import { LinkRow } from '@/components/ui/row';
+import { getRunway } from '@/core/runway/runway';
+import { useLedgerQuery } from '@/hooks/use-ledger';
+import { useI18n } from '@/i18n/use-i18n';
+
+import { useRateTable } from '../portfolio/use-rate-table';
+
+/** Daily's runway line. The row is rendered while its months load, so the layout does not shift. */
+export function RunwayRow(): ReactElement {
+	const { t, formatDay } = useI18n();
+	const rates = useRateTable();
+	const runway = useLedgerQuery(useCallback((ledger) => getRunway(ledger, rates), [rates])).data;
+	const text =
+		runway?.status === 'ready'
+			? { title: t('runway.lastsUntil', { date: formatDay(runway.endDay, 'medium') }) }
+			: { title: t('runway.title'), value: runway && t(`runway.status.${runway.status}`) };
+	return (
+		<LinkRow
+			{...text}
+			icon={Hourglass}
+			testID="daily-runway"
+			onPress={() => router.navigate('/runway')}
+		/>
+	);
 }

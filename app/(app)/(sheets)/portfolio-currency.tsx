@@ -1,0 +1,1 @@
+export { DisplayCurrencySheet as default } from '@/screens/portfolio/display-currency-sheet';
