@@ -1,0 +1,71 @@
+import { useState } from 'react';
+
+import { closeScreen } from '@/components/ui/close-screen';
+import type { CategoryIconName } from '@/constants/category-icons';
+import { saveCategory, setCategoryArchived, type CategoryInput } from '@/core/categories/changes';
+import type { Ledger } from '@/core/ledger/ledger';
+import type { Category } from '@/core/records/budget';
+import { useAllowances } from '@/hooks/use-allowances';
+import { useApp } from '@/hooks/use-app';
+import { useAppForm, type AppForm } from '@/hooks/use-app-form';
+import { usePremiumGate } from '@/hooks/use-premium-gate';
+import { getCategoryName } from '@/i18n/labels';
+import { useI18n } from '@/i18n/use-i18n';
+
+const DEFAULT_ICON: CategoryIconName = 'shapes';
+
+type CategoryForm = AppForm<CategoryInput> & { archiveCategory: (category: Category) => void };
+
+/** Submitting the form of an archived category also brings it back. */
+export function useCategoryForm(stored: Category | undefined): CategoryForm {
+	const { t } = useI18n();
+	const { ledger: store, services, toasts } = useApp();
+	const { canAddCategory } = useAllowances();
+	const requirePremium = usePremiumGate();
+	const [id] = useState(() => stored?.id ?? services.createId());
+
+	function applyInput(ledger: Ledger, input: CategoryInput): Ledger {
+		const saved = saveCategory(ledger, input, (category) => getCategoryName(category, t));
+		return setCategoryArchived(saved, id, false);
+	}
+
+	async function saveInput(input: CategoryInput): Promise<void> {
+		await store.applyChange((ledger) => applyInput(ledger, input));
+		closeScreen();
+		toasts.showToast({
+			message: t(stored?.archived ? 'categories.broughtBack' : 'categories.saved', {
+				name: input.name.trim(),
+			}),
+		});
+	}
+
+	async function archiveCategory(category: Category): Promise<void> {
+		await store.applyChange((ledger) => setCategoryArchived(ledger, category.id, true));
+		closeScreen();
+		toasts.showToast({
+			message: t('categories.archived', { name: getCategoryName(category, t) }),
+			onUndo: () =>
+				store.applyChange((ledger) => setCategoryArchived(ledger, category.id, false)),
+		});
+	}
+
+	const form: AppForm<CategoryInput> = useAppForm<CategoryInput, CategoryInput>({
+		defaultValues: {
+			id,
+			name: stored ? getCategoryName(stored, t) : '',
+			icon: stored?.icon ?? DEFAULT_ICON,
+		},
+		parseValues: (values) => values,
+		async onSubmit(input) {
+			if (canAddCategory || (stored && !stored.archived)) return saveInput(input);
+			// A dry run, so that nobody is asked to pay for a draft that would be refused.
+			await store.readLedger((ledger) => applyInput(ledger, input));
+			requirePremium('categories', () => form.runAction(() => saveInput(input)));
+		},
+	});
+
+	return {
+		...form,
+		archiveCategory: (category) => form.runAction(() => archiveCategory(category)),
+	};
+}
