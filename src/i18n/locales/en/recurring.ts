@@ -1,1 +1,62 @@
-export const recurringMessages = {} as const;
+export const recurringMessages = {
+	title: 'Recurring',
+	add: 'Add a bill or income',
+	empty: 'Add your income and bills once, and they count by themselves from then on.',
+	thisMonth: 'This month',
+	total: 'Left after bills',
+	paused: 'Paused',
+	schedule: '{{frequency}} · next {{date}}',
+	needsRate: 'Needs a rate',
+	freeLimit: '{{limit}} recurring items are free, income included. Premium has no limit.',
+	kinds: {
+		expense: 'Bill',
+		income: 'Income',
+	},
+	new: {
+		expense: 'New bill',
+		income: 'New income',
+	},
+	amountHint: {
+		expense: 'What you pay each time',
+		income: 'What you receive each time',
+	},
+	namePlaceholder: {
+		expense: 'Rent, phone, insurance…',
+		income: 'Salary, pension…',
+	},
+	dayOfMonth: 'Day of the month',
+	nextDue: 'Next due',
+	shortMonths: 'In a shorter month it falls on the last day.',
+	noCategory: 'None',
+	start: {
+		question: 'When should it start?',
+		thisMonth: 'This month',
+		nextMonth: 'Next month',
+		nextDate: 'On its next date',
+		passed: 'Counts from {{date}}, which has passed',
+		firstDue: 'First due {{date}}',
+		required: 'A due date has passed this month. Choose when it should start.',
+	},
+	effect: {
+		today: 'Today’s fund: {{amount}}',
+		tomorrow: 'From tomorrow: {{amount}} a day',
+		leftover: 'This month’s leftover: {{amount}}',
+	},
+	reserve: {
+		thisPeriod: 'Sets aside {{amount}} a month',
+		nextPeriod: 'Sets aside {{amount}} a month from next month',
+		due: 'Takes {{amount}} from this month',
+		shareHint: 'Equal shares until it is due, so that no month bears it all.',
+		dueHint: 'It is due this month, with nothing set aside yet.',
+		soFar: 'Earlier months have set aside {{amount}}.',
+	},
+	pause: 'Pause',
+	pauseHint: 'Due dates are skipped until you resume.',
+	pauseReserveHint: 'Due dates are skipped, and what was set aside returns to this month.',
+	rateFollowsMarket: 'The rate follows the market, and is fixed for each entry on its due date.',
+	rateOptional:
+		'You can save without a rate. The item then waits on Daily and counts once it has one.',
+	editHint: 'Changes apply to dates after today. Past entries can be edited under Expenses.',
+	saved: 'Saved “{{name}}”',
+	deleted: 'Deleted “{{name}}”',
+} as const;

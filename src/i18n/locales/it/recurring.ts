@@ -1,4 +1,66 @@
 import type { Translation } from '../../translation';
 import type { recurringMessages as english } from '../en/recurring';
 
-export const recurringMessages: Translation<typeof english> = {};
+export const recurringMessages: Translation<typeof english> = {
+	title: 'Ricorrenti',
+	add: 'Aggiungi una spesa fissa o un’entrata',
+	empty: 'Aggiungi entrate e spese fisse una volta sola: poi si contano da sole.',
+	thisMonth: 'Questo mese',
+	total: 'Resta dopo le spese fisse',
+	paused: 'In pausa',
+	schedule: '{{frequency}} · prossima: {{date}}',
+	needsRate: 'Manca il cambio',
+	freeLimit:
+		'La versione gratuita include {{limit}} voci ricorrenti, entrate comprese. Con Premium non ci sono limiti.',
+	kinds: {
+		expense: 'Spesa fissa',
+		income: 'Entrata',
+	},
+	new: {
+		expense: 'Nuova spesa fissa',
+		income: 'Nuova entrata',
+	},
+	amountHint: {
+		expense: 'Quanto paghi ogni volta',
+		income: 'Quanto ricevi ogni volta',
+	},
+	namePlaceholder: {
+		expense: 'Affitto, telefono, polizza…',
+		income: 'Stipendio, pensione…',
+	},
+	dayOfMonth: 'Giorno del mese',
+	nextDue: 'Prossima scadenza',
+	shortMonths: 'Nei mesi più corti cade l’ultimo giorno.',
+	noCategory: 'Nessuna',
+	start: {
+		question: 'Da quando deve contare?',
+		thisMonth: 'Da questo mese',
+		nextMonth: 'Dal mese prossimo',
+		nextDate: 'Dalla prossima scadenza',
+		passed: 'Conta anche la data già passata: {{date}}',
+		firstDue: 'Prima scadenza: {{date}}',
+		required: 'Una scadenza di questo mese è già passata. Scegli da quando deve contare.',
+	},
+	effect: {
+		today: 'Budget di oggi: {{amount}}',
+		tomorrow: 'Da domani: {{amount}} al giorno',
+		leftover: 'Avanzo del mese: {{amount}}',
+	},
+	reserve: {
+		thisPeriod: 'Accantona {{amount}} al mese',
+		nextPeriod: 'Accantona {{amount}} al mese dal prossimo',
+		due: 'Pesa {{amount}} su questo mese',
+		shareHint: 'Quote uguali fino alla scadenza, così non pesa su un solo mese.',
+		dueHint: 'Scade questo mese e non c’è ancora nulla di accantonato.',
+		soFar: 'Già accantonati nei mesi precedenti: {{amount}}.',
+	},
+	pause: 'Metti in pausa',
+	pauseHint: 'Le scadenze vengono saltate finché non riprendi.',
+	pauseReserveHint: 'Le scadenze vengono saltate e quanto accantonato torna a questo mese.',
+	rateFollowsMarket: 'Il cambio segue il mercato e viene fissato per ogni voce alla scadenza.',
+	rateOptional:
+		'Puoi salvare senza cambio. La voce resta in attesa in Oggi e conta appena ne ha uno.',
+	editHint: 'Le modifiche valgono da domani. Le voci passate si modificano in Spese.',
+	saved: 'Voce “{{name}}” salvata',
+	deleted: 'Voce “{{name}}” eliminata',
+};
