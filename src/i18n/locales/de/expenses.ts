@@ -1,4 +1,23 @@
 import type { Translation } from '../../translation';
 import type { expensesMessages as english } from '../en/expenses';
 
-export const expensesMessages: Translation<typeof english> = {};
+export const expensesMessages: Translation<typeof english> = {
+	links: {
+		recurring: 'Wiederkehrend',
+		categories: 'Kategorien',
+		wallets: 'Geldbörsen',
+	},
+	search: 'Notiz, Kategorie, Betrag suchen',
+	filter: 'Nach Kategorie filtern',
+	allCategories: 'Alle',
+	upcoming: 'Geplant · {{date}}',
+	empty: 'Noch nichts erfasst.',
+	logFirst: 'Erste Ausgabe erfassen',
+	noMatch: 'Kein Eintrag passt zu deiner Suche.',
+	showAll: 'Alle Einträge zeigen',
+	locked: {
+		action: 'Ältere Einträge mit Premium ansehen',
+		message:
+			'Einträge vor dem {{date}} bleiben erhalten, erscheinen aber nicht in Liste und Suche.',
+	},
+};
