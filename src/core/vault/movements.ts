@@ -1,11 +1,18 @@
 /** A movement converts once: 100.00 deposited at 1.1 adds 110.00, whatever the rate does later. */
-import { assertDayOpen, getWritableDay } from '../budget/periods';
+import { getWritableDay, isDayClosed } from '../budget/periods';
 import { isChargedToPool } from '../budget/pool';
 import { offsetReplacedRecord } from '../budget/stated-balance';
 import { convertEntry } from '../conversion';
 import { getById, removeById, upsertById } from '../ledger/collections';
 import { updateHead, type ChangeContext, type Ledger } from '../ledger/ledger';
-import { divideToRate, negateAmount, sumAmounts, type DecimalString, type Minor } from '../money';
+import {
+	divideToRate,
+	negateAmount,
+	sumAmounts,
+	type Currency,
+	type DecimalString,
+	type Minor,
+} from '../money';
 import type { Head } from '../records/head';
 import type { Vault, VaultMovement } from '../records/holdings';
 import { RuleError } from '../rule-error';
@@ -26,6 +33,20 @@ export function getSignedVaultAmount({ type, amountVault }: VaultMovement): Mino
 
 export function getVaultBalance(vault: Vault): Minor {
 	return sumAmounts(vault.movements, getSignedVaultAmount);
+}
+
+/** A deposit is typed in the main currency, and any other movement in the vault's. */
+export function getTypedCurrency(head: Head, type: VaultMovement['type']): Currency {
+	return type === 'deposit' ? head.settings.mainCurrency : head.vault.currency;
+}
+
+export function getTypedAmount({ type, amountMain, amountVault }: VaultMovement): Minor {
+	return type === 'deposit' ? amountMain : amountVault;
+}
+
+/** Whether the movement is part of a closed period's pool. */
+export function isVaultMovementLocked(head: Head, movement: VaultMovement): boolean {
+	return isChargedToPool(movement) && isDayClosed(head, movement.day);
 }
 
 function convertFromMain(
@@ -65,7 +86,7 @@ function replaceMovement(ledger: Ledger, id: string, next: VaultMovement | undef
 	const { head } = ledger;
 	const previous = head.vault.movements.find((movement) => movement.id === id);
 	for (const movement of [previous, next]) {
-		if (movement && isChargedToPool(movement)) assertDayOpen(head, movement.day);
+		if (movement && isVaultMovementLocked(head, movement)) throw new RuleError('periodClosed');
 	}
 	const movements = next
 		? upsertById(head.vault.movements, next)
@@ -89,10 +110,8 @@ export function saveVaultMovement(
 ): Ledger {
 	const { head } = ledger;
 	const existing = head.vault.movements.find(({ id }) => id === input.id);
-	const isDeposit = input.type === 'deposit';
-	const isAmountUnchanged =
-		existing && input.amount === (isDeposit ? existing.amountMain : existing.amountVault);
-	const convertAmount = isDeposit ? convertFromMain : convertFromVault;
+	const isAmountUnchanged = existing && input.amount === getTypedAmount(existing);
+	const convertAmount = input.type === 'deposit' ? convertFromMain : convertFromVault;
 	return replaceMovement(ledger, input.id, {
 		day: getWritableDay(head),
 		createdAt: context.timestamp,

@@ -1,4 +1,79 @@
 import type { Translation } from '../../translation';
 import type { vaultMessages as english } from '../en/vault';
 
-export const vaultMessages: Translation<typeof english> = {};
+export const vaultMessages: Translation<typeof english> = {
+	saved: 'Gespart',
+	deposit: 'Einzahlen',
+	withdraw: 'Entnehmen',
+	currency: 'Währung',
+	movements: 'Bewegungen',
+	empty: 'Was du zurücklegst, bleibt hier, getrennt von deinem Tagesbudget.',
+	addExisting: 'Ersparnisse hinzufügen',
+	chart: 'Tresorstand im Verlauf: {{first}} am {{date}}, jetzt {{last}}.',
+	types: {
+		opening: 'Ersparnisse',
+		deposit: 'Einzahlung',
+		withdraw: 'Entnahme',
+	},
+	leftoverOf: 'Restbetrag {{month}}',
+	deficitOf: 'Fehlbetrag {{month}}',
+	added: {
+		opening: '{{amount}} Ersparnisse hinzugefügt',
+		deposit: '{{amount}} eingezahlt',
+		withdraw: '{{amount}} entnommen',
+	},
+	changesSaved: 'Änderungen gespeichert',
+	hints: {
+		opening: 'Früher gespartes Geld. Dein Monatsbudget bleibt unberührt.',
+		deposit: 'Geht ab morgen von deinem Monatsbudget ab.',
+		withdraw: 'Eine Entnahme erhöht dein Tagesbudget nicht.',
+	},
+	withdrawNote: 'Wofür war es?',
+	balanceNow: 'Stand jetzt',
+	balanceAfter: 'Neuer Stand',
+	fixedRate: 'Fester Kurs',
+	convertedOnce:
+		'Der Betrag wird einmal zu diesem Kurs umgerechnet. Spätere Kurse ändern ihn nicht.',
+	effect: {
+		none: 'Dein Tagesbudget bleibt gleich.',
+		tomorrow: 'Ab morgen: {{next}} pro Tag statt {{current}}.',
+		leftover: 'Restbetrag des Monats: {{next}} statt {{current}}.',
+		short: 'Deinem Monatsbudget würden {{amount}} fehlen.',
+	},
+	status: {
+		onTrack: 'Im Plan',
+		behind: 'Im Rückstand',
+		met: 'Ziel erreicht',
+		pastTarget: 'Termin vorbei',
+	},
+	goal: {
+		title: 'Sparziel',
+		titleWithCurrency: 'Tresor einrichten',
+		set: 'Sparziel festlegen',
+		edit: 'Sparziel bearbeiten',
+		remove: 'Sparziel entfernen',
+		removed: 'Sparziel entfernt',
+		hint: 'Mit einem Zieldatum siehst du, wie viel du pro Tag sparen musst.',
+		alreadyMet: 'So viel liegt schon im Tresor.',
+		targetDate: 'Zieldatum',
+		noDate: 'Keins',
+		removeDate: 'Datum entfernen',
+		ofAmount: 'von {{amount}}',
+		ofAmountBy: 'von {{amount}} bis {{date}}',
+		dailyNeed: '{{amount}} pro Tag bis zum Ziel',
+		toGo: 'Noch {{amount}}',
+		shortfall: 'Es fehlen {{amount}}',
+		nextMilestone: 'Etappe: {{amount}}',
+		milestones:
+			'{{percent}} des Ziels gespart. Erreichte Etappen: {{reachedCount}} von {{totalCount}}.',
+	},
+	advice: {
+		catchUp: 'Aufholen',
+		behind: 'Zahlst du heute {{amount}} ein, bist du im Plan.',
+		met: 'Du hast alles gespart, was du dir vorgenommen hast.',
+		setNextGoal: 'Nächstes Ziel festlegen',
+		noDate: 'Zieldatum hinzufügen',
+		pastTarget: 'Neues Datum wählen',
+		projection: 'Ziel bei diesem Tempo',
+	},
+};

@@ -1,1 +1,54 @@
-export const walletsMessages = {} as const;
+export const walletsMessages = {
+	title: 'Wallets',
+	empty: 'Keep money abroad in a wallet and spend it at your own rate, without moving today’s figure.',
+	add: 'Add a wallet',
+	new: 'New wallet',
+	edit: 'Edit wallet',
+	namePlaceholder: 'Holiday cash',
+	currencyFixed: 'A wallet’s currency is fixed once it has a movement.',
+	totalCost: 'Total at your rates',
+	howToPay:
+		'To spend from a wallet, choose it under “{{paidFrom}}” when you log an expense. Today’s figure stays the same.',
+	balance: 'Balance',
+	cost: 'At your rate',
+	averageRate: 'Average rate',
+	noMovements: 'Nothing here yet. Transfer money in to start.',
+	actions: {
+		transferIn: 'Transfer in',
+		extra: 'Extra money',
+		transferOut: 'Move out',
+	},
+	types: {
+		transferIn: 'Transfer in',
+		extra: 'Extra money',
+		transferOut: 'Move out',
+	},
+	sent: 'Amount sent',
+	received: 'Amount received',
+	hints: {
+		transferIn: 'Count any fees as sent, so that the rate is the one you really got.',
+		extra: 'Found cash or a gift.',
+		transferOut: 'Unused money leaves the wallet at what it cost you.',
+	},
+	yourRate: 'Your rate: {{rate}}',
+	countsAs: 'Counts as {{amount}}',
+	wholeBalance: 'All of it: {{amount}}',
+	movedOut: 'Moved out {{amount}}',
+	source: {
+		transferIn: 'From',
+		transferOut: 'To',
+		other: 'Other money',
+		budget: 'This month’s budget',
+	},
+	budgetEffect: {
+		transferIn: 'Lowers your daily budget from tomorrow.',
+		transferOut: 'Raises your daily budget from tomorrow.',
+	},
+	archive: {
+		section: 'Archived',
+		action: 'Archive this wallet',
+		done: 'Archived {{name}}',
+		notice: 'This wallet is archived. Its history stays.',
+		bringBack: 'Bring it back',
+	},
+} as const;

@@ -1,4 +1,79 @@
 import type { Translation } from '../../translation';
 import type { vaultMessages as english } from '../en/vault';
 
-export const vaultMessages: Translation<typeof english> = {};
+export const vaultMessages: Translation<typeof english> = {
+	saved: 'Épargné',
+	deposit: 'Déposer',
+	withdraw: 'Retirer',
+	currency: 'Devise du coffre',
+	movements: 'Mouvements',
+	empty: 'L’argent mis de côté reste ici, hors de votre budget quotidien.',
+	addExisting: 'Ajouter une épargne existante',
+	chart: 'Évolution du solde du coffre : {{first}} le {{date}}, {{last}} aujourd’hui.',
+	types: {
+		opening: 'Épargne existante',
+		deposit: 'Dépôt',
+		withdraw: 'Retrait',
+	},
+	leftoverOf: 'Reliquat ({{month}})',
+	deficitOf: 'Dépassement ({{month}})',
+	added: {
+		opening: 'Épargne ajoutée : {{amount}}',
+		deposit: 'Déposé : {{amount}}',
+		withdraw: 'Retiré : {{amount}}',
+	},
+	changesSaved: 'Modifications enregistrées',
+	hints: {
+		opening: 'De l’argent déjà épargné. Le budget du mois n’est pas touché.',
+		deposit: 'Déduit du budget du mois dès demain.',
+		withdraw: 'Un retrait n’augmente pas votre budget quotidien.',
+	},
+	withdrawNote: 'Pour quelle dépense ?',
+	balanceNow: 'Solde actuel',
+	balanceAfter: 'Nouveau solde',
+	fixedRate: 'Taux figé',
+	convertedOnce:
+		'Le montant est converti une seule fois, à ce taux. Les taux suivants ne le changent pas.',
+	effect: {
+		none: 'Votre budget quotidien ne change pas.',
+		tomorrow: 'Dès demain : {{next}} par jour au lieu de {{current}}.',
+		leftover: 'Reliquat du mois : {{next}} au lieu de {{current}}.',
+		short: 'Il manquerait {{amount}} au budget du mois.',
+	},
+	status: {
+		onTrack: 'En bonne voie',
+		behind: 'En retard',
+		met: 'Objectif atteint',
+		pastTarget: 'Date dépassée',
+	},
+	goal: {
+		title: 'Objectif d’épargne',
+		titleWithCurrency: 'Configurer le coffre',
+		set: 'Définir un objectif',
+		edit: 'Modifier l’objectif',
+		remove: 'Supprimer l’objectif',
+		removed: 'Objectif supprimé',
+		hint: 'Avec une date cible, vous verrez combien épargner par jour.',
+		alreadyMet: 'Le coffre contient déjà ce montant.',
+		targetDate: 'Date cible',
+		noDate: 'Aucune',
+		removeDate: 'Retirer la date',
+		ofAmount: 'sur {{amount}}',
+		ofAmountBy: 'sur {{amount}} d’ici le {{date}}',
+		dailyNeed: '{{amount}} par jour pour y arriver',
+		toGo: 'Encore {{amount}}',
+		shortfall: 'Il manque {{amount}}',
+		nextMilestone: 'Palier : {{amount}}',
+		milestones:
+			'{{percent}} de l’objectif épargnés. Paliers atteints : {{reachedCount}} sur {{totalCount}}.',
+	},
+	advice: {
+		catchUp: 'Rattraper le retard',
+		behind: 'Un dépôt de {{amount}} aujourd’hui vous met en bonne voie.',
+		met: 'Vous avez épargné tout ce que vous visiez.',
+		setNextGoal: 'Définir le prochain objectif',
+		noDate: 'Ajouter une date cible',
+		pastTarget: 'Choisir une nouvelle date',
+		projection: 'Atteint à ce rythme',
+	},
+};

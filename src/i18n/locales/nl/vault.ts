@@ -1,4 +1,79 @@
 import type { Translation } from '../../translation';
 import type { vaultMessages as english } from '../en/vault';
 
-export const vaultMessages: Translation<typeof english> = {};
+export const vaultMessages: Translation<typeof english> = {
+	saved: 'Gespaard',
+	deposit: 'Storten',
+	withdraw: 'Opnemen',
+	currency: 'Valuta van de kluis',
+	movements: 'Mutaties',
+	empty: 'Wat je opzijzet blijft hier, buiten je dagbudget.',
+	addExisting: 'Bestaand spaargeld toevoegen',
+	chart: 'Verloop van het kluissaldo: {{first}} op {{date}}, nu {{last}}.',
+	types: {
+		opening: 'Bestaand spaargeld',
+		deposit: 'Storting',
+		withdraw: 'Opname',
+	},
+	leftoverOf: 'Overschot {{month}}',
+	deficitOf: 'Tekort {{month}}',
+	added: {
+		opening: '{{amount}} spaargeld toegevoegd',
+		deposit: '{{amount}} gestort',
+		withdraw: '{{amount}} opgenomen',
+	},
+	changesSaved: 'Wijzigingen opgeslagen',
+	hints: {
+		opening: 'Geld dat je eerder spaarde. Je maandbudget blijft gelijk.',
+		deposit: 'Gaat vanaf morgen van je maandbudget af.',
+		withdraw: 'Een opname verhoogt je dagbudget niet.',
+	},
+	withdrawNote: 'Waar was het voor?',
+	balanceNow: 'Saldo nu',
+	balanceAfter: 'Nieuw saldo',
+	fixedRate: 'Vaste koers',
+	convertedOnce:
+		'Het bedrag wordt één keer omgerekend, tegen deze koers. Latere koersen veranderen het niet.',
+	effect: {
+		none: 'Je dagbudget blijft gelijk.',
+		tomorrow: 'Vanaf morgen: {{next}} per dag in plaats van {{current}}.',
+		leftover: 'Overschot van deze maand: {{next}} in plaats van {{current}}.',
+		short: 'Je zou deze maand {{amount}} tekortkomen.',
+	},
+	status: {
+		onTrack: 'Op schema',
+		behind: 'Achter op schema',
+		met: 'Doel gehaald',
+		pastTarget: 'Datum verstreken',
+	},
+	goal: {
+		title: 'Spaardoel',
+		titleWithCurrency: 'Kluis instellen',
+		set: 'Spaardoel instellen',
+		edit: 'Spaardoel bewerken',
+		remove: 'Spaardoel verwijderen',
+		removed: 'Spaardoel verwijderd',
+		hint: 'Met een streefdatum zie je wat je per dag moet sparen.',
+		alreadyMet: 'Zoveel zit er al in de kluis.',
+		targetDate: 'Streefdatum',
+		noDate: 'Geen',
+		removeDate: 'Datum verwijderen',
+		ofAmount: 'van {{amount}}',
+		ofAmountBy: 'van {{amount}}, uiterlijk {{date}}',
+		dailyNeed: '{{amount}} per dag om het te halen',
+		toGo: 'Nog {{amount}}',
+		shortfall: '{{amount}} te kort',
+		nextMilestone: 'Volgende: {{amount}}',
+		milestones:
+			'{{percent}} van het doel gespaard. Mijlpalen gehaald: {{reachedCount}} van {{totalCount}}.',
+	},
+	advice: {
+		catchUp: 'Inhalen',
+		behind: 'Stort vandaag {{amount}} en je ligt op schema.',
+		met: 'Je hebt alles gespaard wat je wilde.',
+		setNextGoal: 'Volgend doel instellen',
+		noDate: 'Streefdatum toevoegen',
+		pastTarget: 'Nieuwe datum kiezen',
+		projection: 'Klaar in dit tempo',
+	},
+};
