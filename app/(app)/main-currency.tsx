@@ -1,0 +1,1 @@
+export { MainCurrencyScreen as default } from '@/screens/main-currency/main-currency-screen';

@@ -1,0 +1,83 @@
+/**
+ * Each record rounds on its own, so a converted sum differs from the sum of converted records.
+ * These functions make the stored sums agree with the records again.
+ */
+import { getCurrentPeriod, savePeriod } from '../budget/periods';
+import { getTodayFigures } from '../budget/today';
+import { computePeriodTotals } from '../budget/totals';
+import { getMonthOfDay } from '../calendar';
+import { getById } from '../ledger/collections';
+import { updateHead, updateMonth, type Ledger } from '../ledger/ledger';
+import { checkMinor, divideRoundingDown, type Minor } from '../money';
+import type { PeriodTotals } from '../records/budget';
+import type { Converter } from './converter';
+
+/**
+ * Today's pool absorbs a difference that moves the fund by at most one minor unit. A larger one,
+ * from entries that take their own amount, reaches the fund tomorrow like any other change.
+ */
+export function reconcileToday(original: Ledger, converted: Ledger, converter: Converter): Ledger {
+	const before = getTodayFigures(original);
+	const after = getTodayFigures(converted);
+	if (!before || !after) return converted;
+
+	const { day, daysLeft } = after;
+	const difference = after.pendingChange - converter.convertAmount(before.pendingChange);
+	const pool = Math.abs(difference) <= daysLeft ? after.pool + difference : after.pool;
+	const fund = divideRoundingDown(pool, daysLeft);
+	const next = updateMonth(converted, getMonthOfDay(day), ({ dayRecords }) => ({
+		dayRecords: dayRecords.map((record) =>
+			record.day === day ? { ...record, pool, fund } : record
+		),
+	}));
+
+	// A fund that was exactly on plan stays on plan.
+	const period = getCurrentPeriod(next.head);
+	if (!period.plan || before.plan !== before.fund) return next;
+	return savePeriod(next, { ...period, plan: { ...period.plan, fund } });
+}
+
+/**
+ * `before` and `after` are computed from the records. Any part of `stored` that the records do not
+ * explain, as after a damaged month was discarded, converts as one amount.
+ */
+function convertTotals(
+	stored: PeriodTotals,
+	before: PeriodTotals,
+	after: PeriodTotals,
+	converter: Converter
+): PeriodTotals {
+	const convertTotal = (name: keyof PeriodTotals): Minor =>
+		after[name] + converter.convertAmount(stored[name] - before[name]);
+	const income = convertTotal('income');
+	const adjustments = convertTotal('adjustments');
+	const fixed = convertTotal('fixed');
+	const savedToVault = convertTotal('savedToVault');
+	const spent = convertTotal('spent');
+	const overDayChange = after.overDayCount - before.overDayCount;
+	return {
+		income,
+		adjustments,
+		fixed,
+		savedToVault,
+		spent,
+		leftover: checkMinor(income + adjustments - fixed - savedToVault - spent),
+		underDayCount: stored.underDayCount - overDayChange,
+		overDayCount: stored.overDayCount + overDayChange,
+		notLoggedDayCount: stored.notLoggedDayCount,
+	};
+}
+
+export function reconcilePeriodTotals(
+	original: Ledger,
+	converted: Ledger,
+	converter: Converter
+): Ledger {
+	const periods = converted.head.periods.map((period) => {
+		if (!period.totals) return period;
+		const before = computePeriodTotals(original, getById(original.head.periods, period.id));
+		const after = computePeriodTotals(converted, period);
+		return { ...period, totals: convertTotals(period.totals, before, after, converter) };
+	});
+	return updateHead(converted, { periods });
+}
