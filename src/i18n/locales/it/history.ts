@@ -1,4 +1,103 @@
 import type { Translation } from '../../translation';
 import type { historyMessages as english } from '../en/history';
 
-export const historyMessages: Translation<typeof english> = {};
+export const historyMessages: Translation<typeof english> = {
+	budget: 'Budget',
+	spent: 'Speso',
+	saved: 'Risparmiato',
+	overspent: 'Sforato',
+	leftover: 'Avanzo',
+	shortfall: 'Disavanzo',
+	left: 'Restano {{amount}}',
+	states: {
+		running: 'Questo mese',
+		ended: 'Da chiudere',
+		closed: 'Chiuso',
+		beforeSetup: 'Prima di iniziare',
+	},
+	dayCounts: {
+		under_one: '{{count}} giorno nel budget',
+		under_other: '{{count}} giorni nel budget',
+		over_one: '{{count}} giorno oltre',
+		over_other: '{{count}} giorni oltre',
+		notLogged_one: '{{count}} non registrato',
+		notLogged_other: '{{count}} non registrati',
+	},
+	day: {
+		under: '{{amount}} sotto il budget',
+		over: '{{amount}} oltre il budget',
+	},
+	firstMonth: 'Questo è il tuo primo mese. Il prossimo inizia {{date}}.',
+	locked_one: '{{count}} mese precedente è conservato su questo telefono.',
+	locked_other: '{{count}} mesi precedenti sono conservati su questo telefono.',
+	unlock: 'Vedi tutti i mesi con Premium',
+	unavailableMonth: 'Quel mese non è disponibile.',
+	open: 'Vedi i tuoi mesi',
+	previousMonth: 'Mese precedente',
+	nextMonth: 'Mese successivo',
+	summary: 'Riepilogo',
+	adjustmentsHint: 'Saldi, riporti e portafogli',
+	beforeSetup: 'Questo mese precede la configurazione di Evenday, quindi non ha un budget.',
+	destinations: {
+		surplus: {
+			vault: 'Versato in cassaforte',
+			carry: 'Riportato',
+			none: 'Lasciato fuori',
+		},
+		deficit: {
+			vault: 'Coperto dalla cassaforte',
+			carry: 'Riportato',
+			none: 'Lasciato fuori',
+		},
+	},
+	eachDay: 'Giorno per giorno',
+	byCategory: 'Spese per categoria',
+	previousAmount: '{{month}}: {{amount}}',
+	noCategory: 'Senza categoria',
+	categoriesHint:
+		'Include le voci dei portafogli, quelle ripartite e quelle solo nello storico, che non contano come spese giornaliere.',
+	noEntries: 'Nessuna voce in questo mese',
+	effect: {
+		today: 'Il budget di oggi diventa {{amount}}',
+		tomorrow: 'Da domani: {{amount}} al giorno',
+	},
+	close: {
+		title: 'Chiudi il mese',
+		done: '{{month}} è chiuso.',
+		remaining_one: 'Resta {{count}} mese da chiudere.',
+		remaining_other: 'Restano {{count}} mesi da chiudere.',
+		notLogged_one: '{{count}} giorno non è stato registrato.',
+		notLogged_other: '{{count}} giorni non sono stati registrati.',
+		actualQuestion: 'Quanto restava davvero dopo {{date}}?',
+		actualLabel: 'Quanto restava davvero',
+		recorded: 'Le sole voci danno {{amount}}. Basta una stima.',
+		surplus: {
+			question: 'Dove lo metti?',
+			vault: 'Versa in cassaforte',
+			carry: 'Aggiungi al mese in corso',
+		},
+		deficit: {
+			question: 'Come lo copri?',
+			vault: 'Copri con la cassaforte',
+			carry: 'Scala dal mese in corso',
+		},
+		none: 'Lascialo fuori',
+		noneEffect: 'Cassaforte e budget restano come sono',
+		vaultEffect: 'Passa da {{before}} a {{after}}',
+		vaultBalance: 'Contiene {{amount}}',
+		footnote: 'Un mese chiuso non si può più modificare. Aggiungi prima le voci mancanti.',
+	},
+	balance: {
+		sign: 'In positivo o in negativo',
+		left: 'In positivo',
+		short: 'In negativo',
+		recorded: 'Secondo le tue voci',
+		difference: 'Correzione',
+		footnote:
+			'Questo importo tiene già conto di tutte le spese precedenti. Una voce aggiunta dopo per un giorno prima di oggi finisce solo nello storico.',
+		saved: 'Saldo impostato a {{amount}}',
+		closeFirst_one: 'Chiudi prima il mese concluso, così l’avanzo non conta due volte.',
+		closeFirst_other:
+			'Chiudi prima i mesi conclusi ({{count}}), così gli avanzi non contano due volte.',
+	},
+};

@@ -1,4 +1,103 @@
 import type { Translation } from '../../translation';
 import type { historyMessages as english } from '../en/history';
 
-export const historyMessages: Translation<typeof english> = {};
+export const historyMessages: Translation<typeof english> = {
+	budget: 'Orçamento',
+	spent: 'Gasto',
+	saved: 'Poupado',
+	overspent: 'Excedido',
+	leftover: 'Sobra',
+	shortfall: 'Déficit',
+	left: 'Restam {{amount}}',
+	states: {
+		running: 'Este mês',
+		ended: 'Ainda não fechado',
+		closed: 'Fechado',
+		beforeSetup: 'Antes de você começar',
+	},
+	dayCounts: {
+		under_one: '{{count}} dia abaixo',
+		under_other: '{{count}} dias abaixo',
+		over_one: '{{count}} dia acima',
+		over_other: '{{count}} dias acima',
+		notLogged_one: '{{count}} sem registro',
+		notLogged_other: '{{count}} sem registro',
+	},
+	day: {
+		under: '{{amount}} abaixo',
+		over: '{{amount}} acima',
+	},
+	firstMonth: 'Este é o seu primeiro mês. O próximo começa {{date}}.',
+	locked_one: '{{count}} mês anterior está guardado neste celular.',
+	locked_other: '{{count}} meses anteriores estão guardados neste celular.',
+	unlock: 'Veja todos os meses com o Premium',
+	unavailableMonth: 'Esse mês não está disponível.',
+	open: 'Ver seus meses',
+	previousMonth: 'Mês anterior',
+	nextMonth: 'Próximo mês',
+	summary: 'Resumo',
+	adjustmentsHint: 'Saldos, sobras transferidas e carteiras',
+	beforeSetup: 'Este mês é anterior à configuração do Evenday, por isso não tem orçamento.',
+	destinations: {
+		surplus: {
+			vault: 'Guardada no cofre',
+			carry: 'Transferida adiante',
+			none: 'Deixada de fora',
+		},
+		deficit: {
+			vault: 'Coberto pelo cofre',
+			carry: 'Transferido adiante',
+			none: 'Deixado de fora',
+		},
+	},
+	eachDay: 'Dia a dia',
+	byCategory: 'Gastos por categoria',
+	previousAmount: '{{month}}: {{amount}}',
+	noCategory: 'Sem categoria',
+	categoriesHint:
+		'Inclui lançamentos de carteiras, parcelados e só de histórico, que não contam como gasto diário.',
+	noEntries: 'Nenhum lançamento neste mês',
+	effect: {
+		today: 'A verba de hoje passa a {{amount}}',
+		tomorrow: 'A partir de amanhã: {{amount}} por dia',
+	},
+	close: {
+		title: 'Fechar o mês',
+		done: '{{month}} foi fechado.',
+		remaining_one: 'Falta fechar mais {{count}} mês.',
+		remaining_other: 'Falta fechar mais {{count}} meses.',
+		notLogged_one: '{{count}} dia ficou sem registro.',
+		notLogged_other: '{{count}} dias ficaram sem registro.',
+		actualQuestion: 'Quanto sobrou de verdade depois de {{date}}?',
+		actualLabel: 'O que sobrou de verdade',
+		recorded: 'Só pelos lançamentos, dá {{amount}}. Uma estimativa já serve.',
+		surplus: {
+			question: 'Para onde vai?',
+			vault: 'Guardar no cofre',
+			carry: 'Somar ao mês atual',
+		},
+		deficit: {
+			question: 'Como cobrir?',
+			vault: 'Cobrir com o cofre',
+			carry: 'Descontar do mês atual',
+		},
+		none: 'Deixar de fora',
+		noneEffect: 'O cofre e o orçamento ficam como estão',
+		vaultEffect: 'Ele passa de {{before}} para {{after}}',
+		vaultBalance: 'Ele tem {{amount}}',
+		footnote: 'Um mês fechado não pode ser alterado. Inclua antes os lançamentos que faltam.',
+	},
+	balance: {
+		sign: 'Sobra ou falta',
+		left: 'Sobra',
+		short: 'Falta',
+		recorded: 'Pelos seus lançamentos',
+		difference: 'Correção',
+		footnote:
+			'Este valor já inclui todos os gastos anteriores. Um lançamento feito depois para um dia antes de hoje entra só no histórico.',
+		saved: 'Saldo definido em {{amount}}',
+		closeFirst_one: 'Feche primeiro o mês que terminou, para a sobra não contar duas vezes.',
+		closeFirst_other:
+			'Feche primeiro os {{count}} meses que terminaram, para as sobras não contarem duas vezes.',
+	},
+};

@@ -1,0 +1,1 @@
+export { CorrectBalanceSheet as default } from '@/screens/correct-balance/correct-balance-sheet';

@@ -1,0 +1,125 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useMemo, type ReactElement } from 'react';
+
+import { TransactionRow } from '@/components/transaction-row';
+import { Band } from '@/components/ui/band';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ErrorText } from '@/components/ui/error-text';
+import { QueryFallback } from '@/components/ui/query-fallback';
+import { listPeriodsToClose } from '@/core/budget/periods';
+import type { HistoryMonth } from '@/core/history/history-months';
+import { getMonthDetail, type MonthDetail } from '@/core/history/month-detail';
+import type { Period } from '@/core/records/budget';
+import type { Head } from '@/core/records/head';
+import { groupByDay, type DayGroup } from '@/core/search/day-groups';
+import { useHead, useLedgerQuery } from '@/hooks/use-ledger';
+import { getRelativeDayLabel } from '@/i18n/labels';
+import { useI18n } from '@/i18n/use-i18n';
+
+import { CloseMonthNotice } from '../close-month/close-month-notice';
+import { CategorySection } from './category-section';
+import { MonthCalendar } from './month-calendar';
+import { TotalsSection } from './totals-section';
+
+type MonthDetailListProps = { month: HistoryMonth; previousPeriod: Period | undefined };
+
+function MonthOverview({
+	month,
+	previousPeriod,
+	detail,
+	head,
+}: MonthDetailListProps & { detail: MonthDetail; head: Head }): ReactElement {
+	const { t } = useI18n();
+	const { period, state, totals } = month;
+	const currency = head.settings.mainCurrency;
+	const [periodToClose] = listPeriodsToClose(head);
+	return (
+		<>
+			{detail.isDamaged && (
+				<ErrorText message={t('errors.monthDamaged')} className="px-5 py-3" />
+			)}
+			{state === 'ended' && periodToClose && (
+				<CloseMonthNotice period={periodToClose} currency={currency} />
+			)}
+			<TotalsSection month={month} currency={currency} />
+			{totals && (
+				<MonthCalendar
+					period={period}
+					totals={totals}
+					days={detail.days}
+					today={head.currentDay}
+					currency={currency}
+				/>
+			)}
+			{detail.categories.length > 0 && (
+				<CategorySection
+					categories={detail.categories}
+					dailySpending={totals?.spent}
+					previousMonth={previousPeriod?.id}
+					head={head}
+				/>
+			)}
+		</>
+	);
+}
+
+function DayBand({ group, head }: { group: DayGroup; head: Head }): ReactElement {
+	const localizer = useI18n();
+	const { day, netSpending } = group;
+	return (
+		<Band
+			label={getRelativeDayLabel(day, head.currentDay, localizer)}
+			value={
+				netSpending === undefined
+					? undefined
+					: localizer.formatMoney(netSpending, head.settings.mainCurrency)
+			}
+		/>
+	);
+}
+
+export function MonthDetailList({ month, previousPeriod }: MonthDetailListProps): ReactElement {
+	const { t } = useI18n();
+	const head = useHead();
+	const { period } = month;
+	const query = useLedgerQuery(
+		useCallback(
+			(ledger) => getMonthDetail(ledger, period, previousPeriod),
+			[period, previousPeriod]
+		)
+	);
+	const detail = query.data;
+	const items = useMemo(
+		() =>
+			groupByDay(detail?.transactions ?? []).flatMap((group) => [
+				group,
+				...group.transactions,
+			]),
+		[detail]
+	);
+	if (!detail) return <QueryFallback query={query} />;
+	return (
+		<FlashList
+			data={items}
+			keyExtractor={(item) => ('id' in item ? item.id : item.day)}
+			getItemType={(item) => ('id' in item ? 'transaction' : 'day')}
+			renderItem={({ item }) =>
+				'id' in item ? (
+					<TransactionRow transaction={item} head={head} />
+				) : (
+					<DayBand group={item} head={head} />
+				)
+			}
+			maintainVisibleContentPosition={{ disabled: true }}
+			ListHeaderComponent={
+				<MonthOverview
+					month={month}
+					previousPeriod={previousPeriod}
+					detail={detail}
+					head={head}
+				/>
+			}
+			ListEmptyComponent={<EmptyState message={t('history.noEntries')} />}
+		/>
+	);
+}

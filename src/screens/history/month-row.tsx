@@ -1,0 +1,95 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text, type TextTone } from '@/components/ui/text';
+import type { HistoryMonth, MonthTotals } from '@/core/history/history-months';
+import type { Currency } from '@/core/money';
+import { capitalizeFirst } from '@/i18n/date-format';
+import { useI18n } from '@/i18n/use-i18n';
+
+import { DayCounts } from './day-counts';
+
+type TotalCellProps = { label: string; value: string; tone?: TextTone };
+
+function TotalCell({ label, value, tone }: TotalCellProps): ReactElement {
+	return (
+		<View className="min-w-[33%] max-w-full pr-2">
+			<Text variant="note" tone="muted">
+				{label}
+			</Text>
+			<Text variant="medium" tone={tone}>
+				{value}
+			</Text>
+		</View>
+	);
+}
+
+function TotalCells({
+	totals,
+	currency,
+}: {
+	totals: MonthTotals;
+	currency: Currency;
+}): ReactElement {
+	const { t, formatMoney } = useI18n();
+	const { budget, spent, saved } = totals;
+	return (
+		<View className="flex-row flex-wrap gap-y-1">
+			<TotalCell label={t('history.budget')} value={formatMoney(budget, currency)} />
+			<TotalCell label={t('history.spent')} value={formatMoney(spent, currency)} />
+			{saved < 0 ? (
+				<TotalCell
+					label={t('history.overspent')}
+					value={formatMoney(-saved, currency)}
+					tone="over"
+				/>
+			) : (
+				<TotalCell
+					label={t('history.saved')}
+					value={formatMoney(saved, currency)}
+					tone={saved > 0 ? 'accent' : 'ink'}
+				/>
+			)}
+		</View>
+	);
+}
+
+export function MonthRow({
+	month,
+	currency,
+}: {
+	month: HistoryMonth;
+	currency: Currency;
+}): ReactElement {
+	const { t, formatMoney, formatMonth } = useI18n();
+	const { period, state, totals } = month;
+	const stateText =
+		state === 'running' && totals && totals.leftover > 0
+			? t('history.left', { amount: formatMoney(totals.leftover, currency) })
+			: t(`history.states.${state}`);
+	return (
+		<Pressable
+			role="button"
+			testID="history-month"
+			onPress={() => router.navigate(`/history/${period.id}`)}
+			className="gap-2 border-b border-rule px-5 py-3.5 active:bg-band"
+		>
+			<View className="flex-row items-center gap-3">
+				<View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+					<Text variant="strong" className="shrink">
+						{capitalizeFirst(formatMonth(period.id, 'long'))}
+					</Text>
+					<Text variant="note" tone="muted" className="shrink">
+						{stateText}
+					</Text>
+				</View>
+				<Icon icon={ChevronRight} size={18} />
+			</View>
+			{totals && <TotalCells totals={totals} currency={currency} />}
+			{totals && <DayCounts totals={totals} />}
+		</Pressable>
+	);
+}
