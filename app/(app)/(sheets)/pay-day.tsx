@@ -1,0 +1,1 @@
+export { PayDaySheet as default } from '@/screens/settings/pay-day-sheet';
