@@ -18,7 +18,7 @@ import { readJson } from './read-json';
 export const MAX_DOCUMENT_BYTES = 100_000_000;
 
 /** `firstDay` and `lastDay` are the dates of the earliest and latest entry, if there is one. */
-export type DocumentSummary = {
+type DocumentSummary = {
 	createdAt: string;
 	entryCount: number;
 	firstDay?: Day;
