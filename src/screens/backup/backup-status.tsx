@@ -19,7 +19,8 @@ export function BackupStatus(): ReactElement {
 	const localizer = useI18n();
 	const { t } = localizer;
 	const { backup, preferences, services } = useApp();
-	const { isConnected, isUploading, lastCopy, pause } = useStore(backup);
+	const { isConnected, lastCopy, pause } = useStore(backup);
+	const { isScheduled, isUploading } = useStore(backup.activity);
 	const isEnabled = useStore(preferences, (state) => state.backupEnabled);
 	const damageMessage = useDamageMessage();
 	const activeDetail = t('backup.activeDetail', { provider: useProviderName() });
@@ -44,7 +45,9 @@ export function BackupStatus(): ReactElement {
 			/>
 		);
 	}
-	if (isUploading) {
+
+	const reason = isConnected === false ? 'notConnected' : pause?.reason;
+	if (isUploading || (isScheduled && !reason)) {
 		return (
 			<StatusPanel
 				isHealthy
@@ -55,7 +58,6 @@ export function BackupStatus(): ReactElement {
 		);
 	}
 
-	const reason = isConnected === false ? 'notConnected' : pause?.reason;
 	if (reason) {
 		const hasNeverConnected = reason === 'notConnected' && !lastCopy;
 		return (

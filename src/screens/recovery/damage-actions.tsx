@@ -1,21 +1,20 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/button';
-import { Confirmation } from '@/components/ui/confirmation';
 import { ErrorText } from '@/components/ui/error-text';
 import { useApp } from '@/hooks/use-app';
 import { useI18n } from '@/i18n/use-i18n';
 
 import { useBackupAction } from '../backup/use-backup-action';
+import { ConfirmedButton } from './confirmed-button';
 
 /** The choices for records that opened with a damaged month or with rolled-back changes. */
 export function DamageActions(): ReactElement {
 	const { t } = useI18n();
 	const { backup, ledger, toasts } = useApp();
 	const { runAction, isRunning, errorMessage } = useBackupAction();
-	const [isConfirming, setIsConfirming] = useState(false);
 	const hasDamagedMonths = useStore(ledger, (state) =>
 		Boolean(state.ledger?.damagedMonths?.length)
 	);
@@ -39,26 +38,18 @@ export function DamageActions(): ReactElement {
 			)}
 			<Button
 				variant={canRepair ? 'secondary' : 'primary'}
-				label={t('backup.restore.title')}
-				onPress={() => router.push('/restore')}
+				label={t(canRepair ? 'backup.damage.restoreAll' : 'backup.restore.title')}
+				onPress={() => router.navigate('/backup-copies')}
 			/>
-			{isConfirming ? (
-				<Confirmation
-					message={t('backup.damage.acceptQuestion')}
-					confirm={{
-						label: t('common.continue'),
-						onPress: () => runAction(backup.acceptDataLoss),
-					}}
-					cancel={{ label: t('common.cancel'), onPress: () => setIsConfirming(false) }}
-				/>
-			) : (
-				<Button
-					variant="plain"
-					label={t('backup.damage.accept')}
-					testID="damage-accept"
-					onPress={() => setIsConfirming(true)}
-				/>
-			)}
+			<ConfirmedButton
+				label={t('backup.damage.accept')}
+				testID="damage-accept"
+				question={t('backup.damage.acceptQuestion')}
+				confirm={{
+					label: t('common.continue'),
+					onPress: () => runAction(backup.acceptDataLoss),
+				}}
+			/>
 			<ErrorText message={errorMessage} className="text-center" />
 		</>
 	);

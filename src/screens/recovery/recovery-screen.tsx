@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/button';
-import { Confirmation } from '@/components/ui/confirmation';
 import { ErrorText } from '@/components/ui/error-text';
 import { Screen } from '@/components/ui/screen';
 import { useAction } from '@/hooks/use-action';
@@ -14,6 +13,7 @@ import { useApp } from '@/hooks/use-app';
 import { useI18n } from '@/i18n/use-i18n';
 
 import { StatusPanel } from '../backup/status-panel';
+import { ConfirmedButton } from './confirmed-button';
 
 /** Shown in place of the app when the records exist but cannot be opened. */
 export function RecoveryScreen(): ReactElement | null {
@@ -21,7 +21,6 @@ export function RecoveryScreen(): ReactElement | null {
 	const { ledger } = useApp();
 	const status = useStore(ledger, (state) => state.status);
 	const { runAction, isRunning, errorMessage } = useAction();
-	const [isConfirmingErase, setIsConfirmingErase] = useState(false);
 	if (status !== 'damaged' && status !== 'unreadable' && status !== 'newerVersion') return null;
 
 	const isDamaged = status === 'damaged';
@@ -39,24 +38,18 @@ export function RecoveryScreen(): ReactElement | null {
 			variant={isDamaged ? 'primary' : 'secondary'}
 			label={t('backup.restore.title')}
 			testID="recovery-restore"
-			onPress={() => router.push('/restore')}
+			onPress={() => router.navigate('/restore')}
 		/>
 	);
-	const eraseControl = isConfirmingErase ? (
-		<Confirmation
-			message={t('backup.recovery.eraseQuestion')}
+	const eraseButton = (
+		<ConfirmedButton
+			label={t('backup.recovery.erase')}
+			testID="recovery-erase"
+			question={t('backup.recovery.eraseQuestion')}
 			confirm={{
 				label: t('backup.recovery.eraseConfirm'),
 				onPress: () => runAction(ledger.eraseLedger),
 			}}
-			cancel={{ label: t('common.cancel'), onPress: () => setIsConfirmingErase(false) }}
-		/>
-	) : (
-		<Button
-			variant="plain"
-			label={t('backup.recovery.erase')}
-			testID="recovery-erase"
-			onPress={() => setIsConfirmingErase(true)}
 		/>
 	);
 
@@ -73,7 +66,7 @@ export function RecoveryScreen(): ReactElement | null {
 					{isDamaged && restoreButton}
 					{retryButton}
 					{status === 'unreadable' && restoreButton}
-					{isDamaged && eraseControl}
+					{isDamaged && eraseButton}
 					<ErrorText message={errorMessage} className="text-center" />
 				</StatusPanel>
 			</View>

@@ -20,8 +20,9 @@ export function RestoreFlowScreen({ title, flow, children }: RestoreFlowScreenPr
 	const { conflictingDocument, errorMessage } = flow;
 
 	if (flow.isRunning) {
+		// The key remounts the screen, so that the outcome is shown scrolled to the top.
 		return (
-			<Screen title={title}>
+			<Screen key="progress" title={title}>
 				<LoadingState />
 				<Text tone="muted" className="px-5 text-center">
 					{t(

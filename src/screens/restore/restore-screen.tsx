@@ -12,7 +12,7 @@ export function RestoreScreen(): ReactElement {
 	const { t } = useI18n();
 	const flow = useRestoreFlow();
 	return (
-		<RestoreFlowScreen title={t('backup.restore.title')} flow={flow}>
+		<RestoreFlowScreen title={t('backup.restore.listTitle')} flow={flow}>
 			<CloudCopyList onSelect={flow.selectCopy} />
 			<Band label={t('backup.restore.file')} />
 			<RestoreFileRow onPress={flow.selectFile} />

@@ -1,6 +1,6 @@
 /** Decides when a copy is written, and records why one could not be. */
 import { Mutex } from 'async-mutex';
-import type { StoreApi } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { listDamagedMonths } from '@/core/backup/damaged-months';
 import { getLocalTime } from '@/core/calendar';
@@ -22,7 +22,10 @@ const MERGE_INTERVAL_MS = 2000;
 
 type BackupOptions = { isForced?: boolean };
 
+export type BackupActivity = { isScheduled: boolean; isUploading: boolean };
+
 type AutomaticBackup = {
+	activity: StoreApi<BackupActivity>;
 	subscribe(): void;
 	/** Writes a copy unless the last commit already has one. Never rejects. */
 	backUpNow(): Promise<void>;
@@ -44,6 +47,10 @@ function getPauseReason(error: unknown): PauseReason {
 
 export function createAutomaticBackup(app: AppCore, state: StoreApi<BackupState>): AutomaticBackup {
 	const { ledger, preferences, services } = app;
+	const activity = createStore<BackupActivity>(() => ({
+		isScheduled: false,
+		isUploading: false,
+	}));
 	const mutex = new Mutex();
 	let mergeTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -58,7 +65,7 @@ export function createAutomaticBackup(app: AppCore, state: StoreApi<BackupState>
 		const { lastCopy, pause } = state.getState();
 		if (commitId === lastCopy?.commitId && !pause && !isForced) return;
 
-		state.setState({ isUploading: true });
+		activity.setState({ isUploading: true });
 		// The reader is pinned before the key is read, so restored records never get a retired key.
 		const reader = getCommittedReader(app);
 		const backupKey = await getOrCreateBackupKey(services, state);
@@ -85,17 +92,19 @@ export function createAutomaticBackup(app: AppCore, state: StoreApi<BackupState>
 		mergeTimer = undefined;
 		return mutex.runExclusive(async () => {
 			await attemptBackup(options).catch(recordPause);
-			state.setState({ isUploading: false });
+			activity.setState({ isScheduled: mergeTimer !== undefined, isUploading: false });
 		});
 	}
 
 	return {
+		activity,
 		backUpNow: () => runBackup(),
 		forceBackup: () => runBackup({ isForced: true }),
 		waitUntilIdle: () => mutex.waitForUnlock(),
 		subscribe() {
 			subscribeToChanges(ledger, () => {
 				mergeTimer ??= setTimeout(() => void runBackup(), MERGE_INTERVAL_MS);
+				activity.setState({ isScheduled: true });
 			});
 			services.lifecycle.onChange((isForeground) => {
 				if (!isForeground) void runBackup();

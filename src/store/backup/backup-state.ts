@@ -25,11 +25,9 @@ const persistedStateSchema = z.object({
 
 export type PauseReason = z.infer<typeof pauseReasonSchema>;
 
-/** The fields outside the schema are dropped on hydration. */
 export type BackupState = z.infer<typeof persistedStateSchema> & {
-	/** Absent until the first check after launch. */
+	/** Dropped on hydration, so it is absent until the first check after launch. */
 	isConnected?: boolean;
-	isUploading?: boolean;
 };
 
 export function createBackupState({ keyValueStorage }: Services): PersistedStore<BackupState> {

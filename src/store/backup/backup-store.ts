@@ -5,7 +5,7 @@ import type { DocumentFormat } from '@/services/documents/document-service';
 
 import type { AppCore, Feature } from '../app-core';
 import type { LedgerState } from '../ledger/ledger-state';
-import { createAutomaticBackup } from './automatic-backup';
+import { createAutomaticBackup, type BackupActivity } from './automatic-backup';
 import { retireBackupKey } from './backup-key';
 import { createBackupState, type BackupState } from './backup-state';
 import { deleteCopies, listCopies } from './cloud-copies';
@@ -27,13 +27,16 @@ type BackupActions = {
 	exportRecords(format: DocumentFormat): Promise<void>;
 };
 
-export type BackupStore = StoreApi<BackupState> & Feature & BackupActions & RestoreActions;
+export type BackupStore = StoreApi<BackupState> &
+	Feature &
+	BackupActions &
+	RestoreActions & { activity: StoreApi<BackupActivity> };
 
 export function createBackupStore(app: AppCore): BackupStore {
 	const { cloud, clock } = app.services;
 	const state = createBackupState(app.services);
 	const automaticBackup = createAutomaticBackup(app, state);
-	const { backUpNow } = automaticBackup;
+	const { activity, backUpNow } = automaticBackup;
 
 	/** Both "Start fresh" and "Erase all data" pass through the status `empty`. */
 	function retireKeyIfEmpty({ status }: LedgerState): void {
@@ -43,6 +46,7 @@ export function createBackupStore(app: AppCore): BackupStore {
 	return {
 		...state,
 		...createRestoreActions(app, state),
+		activity,
 		backUpNow,
 		refresh: backUpNow,
 		listCopies: () => listCopies(cloud),

@@ -5,7 +5,7 @@ export const backupMessages: Translation<typeof english> = {
 	title: 'Backup',
 	status: {
 		current: 'Alles gesichert',
-		uploading: 'Backup läuft\u00A0…',
+		uploading: 'Backup läuft …',
 		waiting: 'Noch kein Backup',
 		paused: 'Backups pausiert',
 		notConnected: 'Backup nicht verbunden',
@@ -65,8 +65,8 @@ export const backupMessages: Translation<typeof english> = {
 		safetyCopyRestored: 'Vorherige Daten wiederhergestellt',
 		restored: 'Backup wiederhergestellt',
 		failed: 'Das Backup wurde nicht wiederhergestellt, nichts hat sich geändert. Prüfe den freien Speicher und versuch es noch einmal.',
-		checking: 'Backup wird geprüft\u00A0…',
-		restoring: 'Wird wiederhergestellt\u00A0…',
+		checking: 'Backup wird geprüft …',
+		restoring: 'Wird wiederhergestellt …',
 		noCopies: 'Keine Backups gefunden',
 		noCopiesDetail: 'Prüfe, ob du bei {{provider}} dasselbe Konto wie zuvor nutzt.',
 		otherAccount: 'Anderes Konto verwenden',
@@ -83,15 +83,16 @@ export const backupMessages: Translation<typeof english> = {
 			'{{count}} Kopie aus {{provider}} löschen? Das lässt sich nicht rückgängig machen.',
 		deleteGroupQuestion_other:
 			'{{count}} Kopien aus {{provider}} löschen? Das lässt sich nicht rückgängig machen.',
+		listTitle: 'Deine Backups',
 	},
 	size: {
-		kilobytes: '{{value}}\u00A0kB',
-		megabytes: '{{value}}\u00A0MB',
+		kilobytes: '{{value}} kB',
+		megabytes: '{{value}} MB',
 	},
 	conflict: {
 		found: 'Weiteres Backup gefunden',
 		foundDetail: '{{time}} · Vergleiche es mit diesem Handy.',
-		title: 'Welche Daten behalten?',
+		title: 'Daten wählen',
 		intro: 'Auf diesem Handy gibt es schon Daten. Das Backup würde sie ganz ersetzen.',
 		entries: 'Einträge',
 		latestEntry: 'Letzter Eintrag',
@@ -127,6 +128,7 @@ export const backupMessages: Translation<typeof english> = {
 		accept: 'Ohne diese Daten weitermachen',
 		acceptQuestion:
 			'Ohne die beschädigten Daten weitermachen? Deine bisherigen Backups bleiben, und neue werden erstellt.',
+		restoreAll: 'Ganze Kopie wiederherstellen',
 	},
 	recovery: {
 		unreadable: {
@@ -158,7 +160,7 @@ export const backupMessages: Translation<typeof english> = {
 			detail: 'Eine Zeile pro Eintrag, mit Datum, Betrag, Kategorie und Notiz. Für Excel, Numbers oder Google Tabellen.',
 			action: 'Als CSV exportieren',
 		},
-		preparing: 'Datei wird erstellt\u00A0…',
+		preparing: 'Datei wird erstellt …',
 		unlock: 'Der Export gehört zu Premium',
 		unlockDetail: 'Cloud-Backup und Wiederherstellen sind immer kostenlos.',
 		footnote: 'Exportierte Dateien sind nicht verschlüsselt. Wer eine bekommt, kann sie lesen.',

@@ -75,15 +75,16 @@ export const backupMessages = {
 		deleteGroupQuestion_one: 'Delete {{count}} copy from {{provider}}? This can’t be undone.',
 		deleteGroupQuestion_other:
 			'Delete {{count}} copies from {{provider}}? This can’t be undone.',
+		listTitle: 'Your backups',
 	},
 	size: {
-		kilobytes: '{{value}}\u00A0kB',
-		megabytes: '{{value}}\u00A0MB',
+		kilobytes: '{{value}} kB',
+		megabytes: '{{value}} MB',
 	},
 	conflict: {
 		found: 'Another backup was found',
 		foundDetail: '{{time}} · Compare it with this phone.',
-		title: 'Which data to keep?',
+		title: 'Choose your data',
 		intro: 'This phone already has data. The backup would replace all of it.',
 		entries: 'Entries',
 		latestEntry: 'Latest entry',
@@ -118,6 +119,7 @@ export const backupMessages = {
 		accept: 'Continue without it',
 		acceptQuestion:
 			'Continue without the damaged data? Your existing backups are kept, and new ones start.',
+		restoreAll: 'Restore a whole copy',
 	},
 	recovery: {
 		unreadable: {

@@ -29,7 +29,7 @@ export const backupMessages: Translation<typeof english> = {
 	phoneDataKept: 'Données du téléphone conservées',
 	deleteAll: 'Supprimer toutes les copies en ligne',
 	deleteAllQuestion:
-		'Supprimer toutes les sauvegardes Evenday sur {{provider}}, y compris celles d’autres téléphones\u00A0? C’est définitif. Ce téléphone garde ses données et les sauvegardes sont désactivées.',
+		'Supprimer toutes les sauvegardes Evenday sur {{provider}}, y compris celles d’autres téléphones ? C’est définitif. Ce téléphone garde ses données et les sauvegardes sont désactivées.',
 	copiesDeleted: 'Copies supprimées',
 	problems: {
 		iCloudOff:
@@ -60,7 +60,7 @@ export const backupMessages: Translation<typeof english> = {
 		fromFileDetail: 'Un export JSON d’iPhone ou d’Android',
 		file: 'Fichier',
 		safetyCopy: 'Revenir aux données précédentes',
-		safetyCopyDetail: 'Copie de sécurité\u00A0: {{time}}',
+		safetyCopyDetail: 'Copie de sécurité : {{time}}',
 		safetyCopyRestored: 'Données précédentes restaurées',
 		restored: 'Sauvegarde restaurée',
 		failed: 'La restauration a échoué et rien n’a changé. Vérifiez l’espace libre du téléphone et réessayez.',
@@ -78,32 +78,31 @@ export const backupMessages: Translation<typeof english> = {
 		showOlder_other: 'Afficher {{count}} copies antérieures',
 		deleteGroup_one: 'Supprimer cette copie',
 		deleteGroup_other: 'Supprimer ces copies',
-		deleteGroupQuestion_one:
-			'Supprimer {{count}} copie sur {{provider}}\u00A0? C’est définitif.',
-		deleteGroupQuestion_other:
-			'Supprimer {{count}} copies sur {{provider}}\u00A0? C’est définitif.',
+		deleteGroupQuestion_one: 'Supprimer {{count}} copie sur {{provider}} ? C’est définitif.',
+		deleteGroupQuestion_other: 'Supprimer {{count}} copies sur {{provider}} ? C’est définitif.',
+		listTitle: 'Vos sauvegardes',
 	},
 	size: {
-		kilobytes: '{{value}}\u00A0ko',
-		megabytes: '{{value}}\u00A0Mo',
+		kilobytes: '{{value}} ko',
+		megabytes: '{{value}} Mo',
 	},
 	conflict: {
 		found: 'Une autre sauvegarde existe',
 		foundDetail: '{{time}} · Comparez-la à ce téléphone.',
-		title: 'Quelles données garder\u00A0?',
+		title: 'Choix des données',
 		intro: 'Ce téléphone contient déjà des données. La sauvegarde les remplacerait toutes.',
 		entries: 'Opérations',
 		latestEntry: 'Dernière opération',
 		noEntry: 'Aucune',
 		useBackup: 'Utiliser la sauvegarde',
 		footnote:
-			'Vous ne perdez rien\u00A0: la sauvegarde reste en place et une restauration peut être annulée.',
+			'Vous ne perdez rien : la sauvegarde reste en place et une restauration peut être annulée.',
 	},
 	refusals: {
 		empty: 'Ce fichier est vide.',
 		tooLarge: 'Ce fichier dépasse la limite de {{maxSize}}.',
 		tooDeep: 'Ce fichier est trop imbriqué pour être une sauvegarde Evenday.',
-		truncated: 'Cette sauvegarde est incomplète\u00A0: il manque la fin.',
+		truncated: 'Cette sauvegarde est incomplète : il manque la fin.',
 		foreign: 'Ce fichier n’est pas une sauvegarde Evenday.',
 		newerVersion:
 			'Cette sauvegarde vient d’une version plus récente d’Evenday. Mettez d’abord l’app à jour.',
@@ -114,18 +113,19 @@ export const backupMessages: Translation<typeof english> = {
 		periodsNotContiguous: 'Les mois de cette sauvegarde se chevauchent ou ne se suivent pas.',
 	},
 	nothingChanged: 'Rien n’a changé sur ce téléphone.',
-	refusalLocation: 'Emplacement\u00A0: {{path}}',
+	refusalLocation: 'Emplacement : {{path}}',
 	damage: {
 		title: 'Des données sont endommagées',
-		months: 'Opérations illisibles\u00A0: {{months}}.',
-		rolledBack: 'Des modifications récentes sont perdues. Dernier état intact\u00A0: {{time}}.',
+		months: 'Opérations illisibles : {{months}}.',
+		rolledBack: 'Des modifications récentes sont perdues. Dernier état intact : {{time}}.',
 		repair: 'Réparer avec la sauvegarde',
 		repaired: 'Données réparées',
 		repairUnavailable:
 			'Aucune sauvegarde ne correspond aux opérations endommagées. Restaurez une copie entière ou continuez sans elles.',
 		accept: 'Continuer sans ces données',
 		acceptQuestion:
-			'Continuer sans les données endommagées\u00A0? Vos sauvegardes sont conservées et de nouvelles seront faites.',
+			'Continuer sans les données endommagées ? Vos sauvegardes sont conservées et de nouvelles seront faites.',
+		restoreAll: 'Restaurer une copie entière',
 	},
 	recovery: {
 		unreadable: {
@@ -142,14 +142,14 @@ export const backupMessages: Translation<typeof english> = {
 		},
 		erase: 'Effacer et repartir de zéro',
 		eraseQuestion:
-			'Effacer les données d’Evenday sur ce téléphone\u00A0? C’est définitif. Vos sauvegardes en ligne sont conservées.',
+			'Effacer les données d’Evenday sur ce téléphone ? C’est définitif. Vos sauvegardes en ligne sont conservées.',
 		eraseConfirm: 'Effacer',
 	},
 	export: {
 		title: 'Exporter',
 		json: {
 			band: 'Tout',
-			detail: 'Opérations, récurrents, porte-monnaie, coffre, actifs et réglages dans un seul fichier. «\u00A0Restaurer depuis un fichier\u00A0» le relit sur iPhone ou Android.',
+			detail: 'Opérations, récurrents, porte-monnaie, coffre, actifs et réglages dans un seul fichier. « Restaurer depuis un fichier » le relit sur iPhone ou Android.',
 			action: 'Exporter en JSON',
 		},
 		csv: {

@@ -78,15 +78,16 @@ export const backupMessages: Translation<typeof english> = {
 		deleteGroupQuestion_one: 'Eliminare {{count}} copia da {{provider}}? Non si può annullare.',
 		deleteGroupQuestion_other:
 			'Eliminare {{count}} copie da {{provider}}? Non si può annullare.',
+		listTitle: 'I tuoi backup',
 	},
 	size: {
-		kilobytes: '{{value}}\u00A0kB',
-		megabytes: '{{value}}\u00A0MB',
+		kilobytes: '{{value}} kB',
+		megabytes: '{{value}} MB',
 	},
 	conflict: {
 		found: 'Trovato un altro backup',
 		foundDetail: '{{time}} · Confrontalo con questo telefono.',
-		title: 'Quali dati tenere?',
+		title: 'Scegli i dati',
 		intro: 'Su questo telefono ci sono già dei dati. Il backup li sostituirebbe tutti.',
 		entries: 'Voci',
 		latestEntry: 'Ultima voce',
@@ -122,6 +123,7 @@ export const backupMessages: Translation<typeof english> = {
 		accept: 'Continua senza questi dati',
 		acceptQuestion:
 			'Continuare senza i dati danneggiati? I backup esistenti restano e ne verranno creati di nuovi.',
+		restoreAll: 'Ripristina una copia intera',
 	},
 	recovery: {
 		unreadable: {

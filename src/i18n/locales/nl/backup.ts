@@ -82,15 +82,16 @@ export const backupMessages: Translation<typeof english> = {
 		deleteGroupQuestion_one: '{{count}} kopie uit {{provider}} verwijderen? Dit is definitief.',
 		deleteGroupQuestion_other:
 			'{{count}} kopieën uit {{provider}} verwijderen? Dit is definitief.',
+		listTitle: 'Je back-ups',
 	},
 	size: {
-		kilobytes: '{{value}}\u00A0kB',
-		megabytes: '{{value}}\u00A0MB',
+		kilobytes: '{{value}} kB',
+		megabytes: '{{value}} MB',
 	},
 	conflict: {
 		found: 'Andere back-up gevonden',
 		foundDetail: '{{time}} · Vergelijk hem met deze telefoon.',
-		title: 'Welke gegevens houden?',
+		title: 'Kies je gegevens',
 		intro: 'Op deze telefoon staan al gegevens. De back-up zou ze allemaal vervangen.',
 		entries: 'Boekingen',
 		latestEntry: 'Laatste boeking',
@@ -126,6 +127,7 @@ export const backupMessages: Translation<typeof english> = {
 		accept: 'Verder zonder deze gegevens',
 		acceptQuestion:
 			'Verder zonder de beschadigde gegevens? Je bestaande back-ups blijven bewaard en er komen nieuwe bij.',
+		restoreAll: 'Hele kopie herstellen',
 	},
 	recovery: {
 		unreadable: {

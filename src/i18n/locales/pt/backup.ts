@@ -78,15 +78,16 @@ export const backupMessages: Translation<typeof english> = {
 		deleteGroup_other: 'Apagar estas cópias',
 		deleteGroupQuestion_one: 'Apagar {{count}} cópia do {{provider}}? Não dá para desfazer.',
 		deleteGroupQuestion_other: 'Apagar {{count}} cópias do {{provider}}? Não dá para desfazer.',
+		listTitle: 'Seus backups',
 	},
 	size: {
-		kilobytes: '{{value}}\u00A0kB',
-		megabytes: '{{value}}\u00A0MB',
+		kilobytes: '{{value}} kB',
+		megabytes: '{{value}} MB',
 	},
 	conflict: {
 		found: 'Outro backup foi encontrado',
 		foundDetail: '{{time}} · Compare com este celular.',
-		title: 'Quais dados manter?',
+		title: 'Escolha os dados',
 		intro: 'Este celular já tem dados. O backup substituiria todos eles.',
 		entries: 'Lançamentos',
 		latestEntry: 'Último lançamento',
@@ -120,6 +121,7 @@ export const backupMessages: Translation<typeof english> = {
 		accept: 'Continuar sem esses dados',
 		acceptQuestion:
 			'Continuar sem os dados danificados? Seus backups atuais são mantidos, e novos passam a ser feitos.',
+		restoreAll: 'Restaurar uma cópia inteira',
 	},
 	recovery: {
 		unreadable: {
