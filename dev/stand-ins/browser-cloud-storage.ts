@@ -7,7 +7,7 @@ import { createAccountClient } from '../backend/google/account-client';
 
 const GOOGLE_URL = `${DEV_STAND_IN_URL}/google`;
 
-export const googleAccount = createAccountClient(GOOGLE_URL, 'default');
+export const googleAccount = createAccountClient(GOOGLE_URL);
 
 /** The real Drive client, addressed to the real relay and the Google stand-in. */
 export function createBrowserCloudStorage(secureStorage: SecureStorage): CloudStorage {

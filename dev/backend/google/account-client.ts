@@ -15,7 +15,7 @@ export type AccountClient = {
 };
 
 /** Controls one stand-in account from the dev panel or a test. */
-export function createAccountClient(googleUrl: string, accountName: string): AccountClient {
+export function createAccountClient(googleUrl: string, accountName = 'default'): AccountClient {
 	const http = axios.create({
 		baseURL: `${googleUrl}/accounts/${encodeURIComponent(accountName)}`,
 	});
