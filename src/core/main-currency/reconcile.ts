@@ -12,9 +12,12 @@ import { checkMinor, divideRoundingDown, type Minor } from '../money';
 import type { PeriodTotals } from '../records/budget';
 import type { Converter } from './converter';
 
+/** In minor units of whichever of the two currencies has the larger unit. */
+const MAX_ROUNDING_DIFFERENCE = 100;
+
 /**
- * Today's pool absorbs a difference that moves the fund by at most one minor unit. A larger one,
- * from entries that take their own amount, reaches the fund tomorrow like any other change.
+ * Today's pool absorbs a rounding difference. A larger difference, from entries that take their
+ * own amount, reaches the fund tomorrow like any other change.
  */
 export function reconcileToday(original: Ledger, converted: Ledger, converter: Converter): Ledger {
 	const before = getTodayFigures(original);
@@ -23,7 +26,11 @@ export function reconcileToday(original: Ledger, converted: Ledger, converter: C
 
 	const { day, daysLeft } = after;
 	const difference = after.pendingChange - converter.convertAmount(before.pendingChange);
-	const pool = Math.abs(difference) <= daysLeft ? after.pool + difference : after.pool;
+	const tolerance = Math.max(
+		MAX_ROUNDING_DIFFERENCE,
+		converter.convertAmount(MAX_ROUNDING_DIFFERENCE)
+	);
+	const pool = Math.abs(difference) <= tolerance ? after.pool + difference : after.pool;
 	const fund = divideRoundingDown(pool, daysLeft);
 	const next = updateMonth(converted, getMonthOfDay(day), ({ dayRecords }) => ({
 		dayRecords: dayRecords.map((record) =>

@@ -10,7 +10,6 @@ import { closeScreen } from '@/components/ui/close-screen';
 import { Footnote } from '@/components/ui/footnote';
 import { Screen } from '@/components/ui/screen';
 import { listUsedCurrencies } from '@/core/conversion';
-import { changeMainCurrency } from '@/core/main-currency/change-main-currency';
 import type { MainCurrencyInput } from '@/core/main-currency/converter';
 import type { Currency } from '@/core/money';
 import type { Head } from '@/core/records/head';
@@ -19,9 +18,9 @@ import { useAppForm } from '@/hooks/use-app-form';
 import { useHead } from '@/hooks/use-ledger';
 import { useMarketRate } from '@/hooks/use-market-rate';
 import { useI18n } from '@/i18n/use-i18n';
+import { saveMainCurrency } from '@/store/main-currency';
 
 import { ConversionPreview } from './conversion-preview';
-import { offerMainCurrencyUndo } from './undo-offer';
 
 type RateStepProps = {
 	head: Head;
@@ -42,14 +41,9 @@ function RateStep({ head, currency, onChangeCurrency }: RateStepProps): ReactEle
 			rate: reader.readRate('rate', marketRate?.rate),
 		}),
 		async onSubmit(input) {
-			// An earlier Undo would restore a record in the old currency.
-			app.toasts.hideToast();
-			await app.ledger.replaceLedger((ledger, context) =>
-				changeMainCurrency(ledger, input, context)
-			);
+			await saveMainCurrency(app, input);
 			// A long history takes a moment to convert, during which the user may have left.
 			if (navigation.isFocused()) closeScreen();
-			offerMainCurrencyUndo(app);
 		},
 	});
 	const rate = getFieldRate(form.values.rate, marketRate);

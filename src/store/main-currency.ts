@@ -1,10 +1,13 @@
+import { changeMainCurrency } from '@/core/main-currency/change-main-currency';
+import type { MainCurrencyInput } from '@/core/main-currency/converter';
 import { canUndoMainCurrency } from '@/core/main-currency/undo';
-import type { AppCore } from '@/store/app-core';
-import { requireLedger } from '@/store/ledger/ledger-state';
-import { subscribeToChanges } from '@/store/ledger/subscribe-to-changes';
+
+import type { AppCore } from './app-core';
+import { requireLedger } from './ledger/ledger-state';
+import { subscribeToChanges } from './ledger/subscribe-to-changes';
 
 /** Announces the saved currency change with Undo, and withdraws the offer at the next change. */
-export function offerMainCurrencyUndo({ ledger, toasts, getLocalizer }: AppCore): void {
+function offerUndo({ ledger, toasts, getLocalizer }: AppCore): void {
 	const { t } = getLocalizer();
 	const converted = requireLedger(ledger.getState());
 
@@ -28,4 +31,12 @@ export function offerMainCurrencyUndo({ ledger, toasts, getLocalizer }: AppCore)
 		unsubscribeLedger();
 		unsubscribeToasts();
 	});
+}
+
+/** Converts every record in one write, after a safety copy. On rejection nothing has changed. */
+export async function saveMainCurrency(app: AppCore, input: MainCurrencyInput): Promise<void> {
+	// An earlier toast's Undo would restore a record in the old currency.
+	app.toasts.hideToast();
+	await app.ledger.replaceLedger((ledger, context) => changeMainCurrency(ledger, input, context));
+	offerUndo(app);
 }
