@@ -4,7 +4,7 @@ import type { OpenAuthSession } from '@/services/cloud/drive/drive-session';
 
 import type { GoogleFault } from './faults';
 
-export type AccountState = { fault: GoogleFault; fileNames: string[] };
+type AccountState = { fault: GoogleFault; fileNames: string[] };
 
 export type AccountClient = {
 	getState(): Promise<AccountState>;

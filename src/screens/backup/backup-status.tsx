@@ -13,41 +13,40 @@ import { useDamageMessage } from '../recovery/use-damage-message';
 import { getProblemMessage } from './backup-messages';
 import { ProblemAction } from './problem-action';
 import { StatusPanel } from './status-panel';
+import { useBackupStatus, usePauseReason } from './use-backup-status';
 import { useProviderName } from './use-provider-name';
+
+const STATUS_ICONS = {
+	off: CloudOff,
+	notConnected: CloudOff,
+	paused: CloudAlert,
+	waiting: CloudUpload,
+	current: CloudCheck,
+};
 
 export function BackupStatus(): ReactElement {
 	const localizer = useI18n();
 	const { t } = localizer;
-	const { backup, preferences, services } = useApp();
-	const { isConnected, lastCopy, pause } = useStore(backup);
+	const { backup, services } = useApp();
 	const { isScheduled, isUploading } = useStore(backup.activity);
-	const isEnabled = useStore(preferences, (state) => state.backupEnabled);
+	const status = useBackupStatus();
+	const pauseReason = usePauseReason();
 	const damageMessage = useDamageMessage();
 	const activeDetail = t('backup.activeDetail', { provider: useProviderName() });
+	const heading = { icon: STATUS_ICONS[status], title: t(`backup.status.${status}`) };
 
 	if (damageMessage) {
 		return (
 			<StatusPanel
-				icon={CloudAlert}
-				title={t('backup.status.paused')}
+				{...heading}
 				detail={`${damageMessage} ${t('backup.problems.recordsDamaged')}`}
 			>
 				<DamageActions />
 			</StatusPanel>
 		);
 	}
-	if (!isEnabled) {
-		return (
-			<StatusPanel
-				icon={CloudOff}
-				title={t('backup.status.off')}
-				detail={t('backup.offDetail')}
-			/>
-		);
-	}
-
-	const reason = isConnected === false ? 'notConnected' : pause?.reason;
-	if (isUploading || (isScheduled && !reason)) {
+	if (status === 'off') return <StatusPanel {...heading} detail={t('backup.offDetail')} />;
+	if (isUploading || (isScheduled && !pauseReason)) {
 		return (
 			<StatusPanel
 				isHealthy
@@ -57,25 +56,15 @@ export function BackupStatus(): ReactElement {
 			/>
 		);
 	}
-
-	if (reason) {
-		const hasNeverConnected = reason === 'notConnected' && !lastCopy;
+	if (pauseReason) {
 		return (
 			<StatusPanel
-				icon={hasNeverConnected ? CloudOff : CloudAlert}
-				title={t(hasNeverConnected ? 'backup.status.notConnected' : 'backup.status.paused')}
-				detail={getProblemMessage(reason, services.cloud.provider, localizer)}
+				{...heading}
+				detail={getProblemMessage(pauseReason, services.cloud.provider, localizer)}
 			>
-				<ProblemAction reason={reason} onRetry={() => void backup.backUpNow()} />
+				<ProblemAction reason={pauseReason} onRetry={() => void backup.backUpNow()} />
 			</StatusPanel>
 		);
 	}
-	return (
-		<StatusPanel
-			isHealthy
-			icon={lastCopy ? CloudCheck : CloudUpload}
-			title={t(lastCopy ? 'backup.status.current' : 'backup.status.waiting')}
-			detail={activeDetail}
-		/>
-	);
+	return <StatusPanel isHealthy {...heading} detail={activeDetail} />;
 }

@@ -18,8 +18,8 @@ export function DamageActions(): ReactElement {
 	const hasDamagedMonths = useStore(ledger, (state) =>
 		Boolean(state.ledger?.damagedMonths?.length)
 	);
-	const hasCopy = useStore(backup, (state) => state.lastCopy !== undefined);
-	const canRepair = hasDamagedMonths && hasCopy;
+	const hasBackupKey = useStore(backup, (state) => state.backupKey !== undefined);
+	const canRepair = hasDamagedMonths && hasBackupKey;
 
 	async function repairFromBackup(): Promise<void> {
 		await backup.repairFromBackup();

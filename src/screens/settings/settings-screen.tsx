@@ -20,9 +20,9 @@ import { useApp } from '@/hooks/use-app';
 import { useHead } from '@/hooks/use-ledger';
 import { useI18n } from '@/i18n/use-i18n';
 
+import { useBackupStatus } from '../backup/use-backup-status';
 import { LanguageRow } from '../welcome/language-row';
 import { EraseDataRow } from './erase-data-row';
-import { useBackupStatus } from './use-backup-status';
 
 function RouteRow({ route, ...props }: RowProps & { route: string }): ReactElement {
 	return (

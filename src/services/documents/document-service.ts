@@ -14,7 +14,7 @@ export type PickedDocument = {
 	readText(): Promise<string>;
 };
 
-export type SharedDocument = { name: string; format: DocumentFormat; text: string };
+type SharedDocument = { name: string; format: DocumentFormat; text: string };
 
 export type DocumentService = {
 	/** Opens the system's file picker. Resolves to `undefined` when the user cancels. */

@@ -1,4 +1,4 @@
-export type SecureStorageKey = 'backupKey' | 'driveRefreshToken';
+type SecureStorageKey = 'backupKey' | 'driveRefreshToken';
 
 /** Small secrets that stay on this device. */
 export type SecureStorage = {
