@@ -61,7 +61,9 @@ function proposeAmountsByName(columns: readonly ColumnSample[]): ColumnMapping |
 	const credits = listNamedColumns(candidates, 'credit');
 	const debit = debits.find((column) => !credits.includes(column));
 	const credit = credits.find((column) => !debits.includes(column));
-	if (debit && credit) return { debit: debit.index, credit: credit.index };
+	if (debit && credit && [debit, credit].some(({ cells }) => cells.length > 0)) {
+		return { debit: debit.index, credit: credit.index };
+	}
 
 	const amount = [...listNamedColumns(candidates, 'amount'), ...debits].find(
 		(column) => column !== debit && column !== credit

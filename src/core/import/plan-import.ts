@@ -67,6 +67,10 @@ export async function planImport(
 	return { groups, skippedRows: statement.skippedRows.concat(outOfRangeRows) };
 }
 
+export function countPlannedRows({ groups }: ImportPlan): number {
+	return ROW_GROUPS.reduce((total, group) => total + groups[group].length, 0);
+}
+
 /** A row starts selected unless it has a match. `toggledRows` are those that the user reversed. */
 export function isRowSelected(row: ImportRow, toggledRows: ReadonlySet<ImportRow>): boolean {
 	const isProposed = row.match === undefined;

@@ -61,7 +61,7 @@ export const PreviewRow = memo(function PreviewRow({
 			title={
 				truncateText(note, MAX_TITLE_LENGTH) || categoryName || t(`common.kinds.${kind}`)
 			}
-			subtitle={details.filter(Boolean).join(' · ')}
+			subtitle={details.filter(Boolean).join(row.match ? '\n' : ' · ')}
 			value={formatMoney(amount, currency, { signed: isIncoming })}
 			valueTone={isIncoming ? 'accent' : 'ink'}
 			isChecked={isSelected}

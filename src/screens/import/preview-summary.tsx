@@ -4,12 +4,14 @@ import Tags from 'lucide-react-native/icons/tags';
 import type { ReactElement } from 'react';
 
 import { SwitchRow } from '@/components/forms/switch-row';
+import { Band } from '@/components/ui/band';
 import { Footnote } from '@/components/ui/footnote';
 import { LinkRow, Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import type { Direction } from '@/core/csv/keywords';
 import { sumEntries, type StatementEntry } from '@/core/csv/statement';
 import { truncateText } from '@/core/csv/text-cell';
+import { countPlannedRows } from '@/core/import/plan-import';
 import { useI18n } from '@/i18n/use-i18n';
 import type { ImportPreview } from '@/store/import/import-session';
 
@@ -54,10 +56,17 @@ export function PreviewSummary({
 				tone="muted"
 				numberOfLines={1}
 				ellipsizeMode="middle"
-				className="px-5 pb-1"
+				className="px-5 pb-3"
 			>
 				{preview.fileName}
 			</Text>
+			<Band
+				label={t('import.preview.selected')}
+				value={t('import.share', {
+					part: formatInteger(entries.length),
+					total: formatInteger(countPlannedRows(preview.plan)),
+				})}
+			/>
 			<Row
 				variant="total"
 				testID="import-out"

@@ -3,7 +3,9 @@ import { View } from 'react-native';
 
 import { ChoiceList, type Option } from '@/components/forms/choice-list';
 import { Band } from '@/components/ui/band';
+import { Footnote } from '@/components/ui/footnote';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { parseAmountCell } from '@/core/csv/amount-cell';
 import { DATE_ORDERS, parseDateCell, resolveDate } from '@/core/csv/date-cell';
 import type { Question, StatementFormat } from '@/core/csv/statement';
@@ -44,55 +46,71 @@ function listAnswers(
 	});
 }
 
-export function QuestionsStep({ session, preview }: StepProps): ReactElement {
+/** Asks one question at a time, and reads the file again after the last answer. */
+export function QuestionsStep({ session, preview }: StepProps): ReactElement | null {
 	const localizer = useI18n();
 	const { t, formatInteger } = localizer;
 	const { runAction, errorMessage } = useAction(getReadErrorMessage);
 	const [answers, setAnswers] = useState<Partial<StatementFormat>>({});
+	const [questionIndex, setQuestionIndex] = useState(0);
 	const { questions, settings } = preview.statement;
+	const question = questions[questionIndex];
+	const prompt =
+		question && t(`import.questions.${question.topic}`, { value: question.cellText });
+	useAnnouncement(prompt);
+	if (!question || !prompt) return null;
+
+	const { topic, row } = question;
+	const questionNumber = questionIndex + 1;
+
+	function submitAnswer(): void {
+		if (questionNumber < questions.length) setQuestionIndex(questionIndex + 1);
+		else runAction(() => session.changeSettings(answers));
+	}
 
 	return (
 		<StepScreen
 			title={t('import.questions.title', { count: questions.length })}
-			onBack={session.closeFile}
+			onBack={
+				questionIndex === 0 ? session.closeFile : () => setQuestionIndex(questionIndex - 1)
+			}
 			footer={
 				<TaskFooter
 					tasks={session.tasks}
 					activity="reading"
 					label={t('common.continue')}
 					error={errorMessage}
-					disabled={questions.some(({ topic }) => !answers[topic])}
-					onPress={() => runAction(() => session.changeSettings(answers))}
+					disabled={!answers[topic]}
+					onPress={submitAnswer}
 				/>
 			}
 		>
-			{questions.map((question) => {
-				const { topic, row, cellText } = question;
-				const prompt = t(`import.questions.${topic}`, { value: cellText });
-				const note = getCell(row, settings.columns.note);
-				return (
-					<View key={topic}>
-						<Band
-							label={t(`import.format.${topic}`)}
-							value={t('import.rowNumber', { row: formatInteger(row.rowNumber) })}
-						/>
-						<View className="gap-0.5 px-5 pb-2 pt-4">
-							<Text variant="strong">{prompt}</Text>
-							{note !== '' && (
-								<Text variant="note" tone="muted" numberOfLines={2}>
-									{note}
-								</Text>
-							)}
-						</View>
-						<ChoiceList
-							label={prompt}
-							options={listAnswers(question, settings.currency, localizer)}
-							value={answers[topic]}
-							onChange={(value) => setAnswers({ ...answers, [topic]: value })}
-						/>
-					</View>
-				);
-			})}
+			<Band
+				label={t(`import.format.${topic}`)}
+				value={
+					questions.length > 1
+						? t('import.share', { part: questionNumber, total: questions.length })
+						: undefined
+				}
+			/>
+			<View className="gap-1 border-b border-rule px-5 py-4">
+				<Text variant="strong">{prompt}</Text>
+				<Text variant="note" tone="muted" numberOfLines={3}>
+					{[
+						t('import.rowNumber', { row: formatInteger(row.rowNumber) }),
+						getCell(row, settings.columns.note),
+					]
+						.filter(Boolean)
+						.join(' · ')}
+				</Text>
+			</View>
+			<ChoiceList
+				label={prompt}
+				options={listAnswers(question, settings.currency, localizer)}
+				value={answers[topic]}
+				onChange={(value) => setAnswers({ ...answers, [topic]: value })}
+			/>
+			<Footnote>{t('import.questions.hint')}</Footnote>
 		</StepScreen>
 	);
 }

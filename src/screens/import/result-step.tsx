@@ -12,6 +12,7 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import type { ImportBatch } from '@/core/import/build-batch';
+import { countPlannedRows } from '@/core/import/plan-import';
 import { useAction } from '@/hooks/use-action';
 import { useAllowances } from '@/hooks/use-allowances';
 import { useI18n } from '@/i18n/use-i18n';
@@ -39,7 +40,7 @@ export function ResultStep({
 		{ title: t('import.groups.historyOnly.label'), count: historyOnlyCount },
 		{
 			title: t('import.result.unselected'),
-			count: Object.values(preview.plan.groups).flat().length - transactions.length,
+			count: countPlannedRows(preview.plan) - transactions.length,
 		},
 		{ title: t('import.skippedRows'), count: preview.plan.skippedRows.length },
 		{ title: t('import.result.categories'), count: batch.categories.length },

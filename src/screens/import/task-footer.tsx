@@ -1,9 +1,10 @@
+import X from 'lucide-react-native/icons/x';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { FormFooter } from '@/components/forms/form-footer';
-import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/button';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
@@ -30,7 +31,7 @@ export function TaskFooter({ tasks, activity, ...footerProps }: TaskFooterProps)
 				<ProgressBar label={label} ratio={percent / 100} />
 			</View>
 			{activity === 'reading' && (
-				<Button variant="secondary" label={t('common.cancel')} onPress={tasks.cancelTask} />
+				<IconButton icon={X} label={t('common.cancel')} onPress={tasks.cancelTask} />
 			)}
 		</View>
 	);

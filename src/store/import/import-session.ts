@@ -128,7 +128,7 @@ export function createImportSession(app: AppCore): ImportSession {
 					timestamp: app.services.clock.getNow().toISOString(),
 					getCategoryName: (category) => getCategoryName(category, app.getLocalizer().t),
 				},
-				scaleProgress(reportProgress, 0, 0.5)
+				scaleProgress(reportProgress, 0, 0.8)
 			);
 			await app.ledger.applyChange((ledger) => applyImport(ledger, batch));
 			store.setState({ savedBatch: batch });

@@ -48,6 +48,7 @@ export const importMessages: Translation<typeof english> = {
 		dateOrder: 'Welches Datum ist „{{value}}“?',
 		decimalMark: 'Wie viel ist „{{value}}“?',
 		sign: 'Sind Beträge wie „{{value}}“ Ausgaben oder Einnahmen?',
+		hint: 'Die Datei ist hier nicht eindeutig. Deine Antwort gilt für alle Zeilen.',
 	},
 	dateOrders: {
 		dayFirst: 'Tag zuerst',
@@ -88,7 +89,7 @@ export const importMessages: Translation<typeof english> = {
 		title: 'Vorschau',
 		groups: 'Angezeigte Zeilen',
 		selectAll: 'Alle auswählen',
-		empty: 'Keine Zeile war lesbar. Sieh dir die ausgelassenen Zeilen an oder ändere die Spalten.',
+		empty: 'Keine Zeile war lesbar. Sieh dir die ignorierten Zeilen an oder ändere die Spalten.',
 		nothingSelected: 'Nichts zu importieren',
 		submit_one: '{{total}} Eintrag importieren',
 		submit_other: '{{total}} Einträge importieren',
@@ -98,6 +99,7 @@ export const importMessages: Translation<typeof english> = {
 			'{{count}} Kategorie liegt über deinem Limit. Ihre Einträge bleiben ohne Kategorie.',
 		excessCategories_other:
 			'{{count}} Kategorien liegen über deinem Limit. Ihre Einträge bleiben ohne Kategorie.',
+		selected: 'Ausgewählt',
 	},
 	groups: {
 		counted: {
@@ -120,7 +122,7 @@ export const importMessages: Translation<typeof english> = {
 		vault: 'Tresorbewegung vom {{date}}',
 		wallet: 'Geldbörsen-Umbuchung vom {{date}}',
 	},
-	skippedRows: 'Ausgelassene Zeilen',
+	skippedRows: 'Ignorierte Zeilen',
 	skipReasons: {
 		dateMissing: 'Kein Datum',
 		dateInvalid: 'Datum nicht erkannt',
@@ -152,4 +154,5 @@ export const importMessages: Translation<typeof english> = {
 		done: 'Fertig',
 		toast: 'Datei importiert',
 	},
+	share: '{{part}} von {{total}}',
 };

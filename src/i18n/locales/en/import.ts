@@ -41,6 +41,7 @@ export const importMessages = {
 		dateOrder: 'Which date is “{{value}}”?',
 		decimalMark: 'How much is “{{value}}”?',
 		sign: 'Are amounts like “{{value}}” money out or money in?',
+		hint: 'The file can be read either way. Your answer applies to every row.',
 	},
 	dateOrders: {
 		dayFirst: 'Day first',
@@ -91,6 +92,7 @@ export const importMessages = {
 			'{{count}} category is over your limit. Its entries are imported without one.',
 		excessCategories_other:
 			'{{count}} categories are over your limit. Their entries are imported without one.',
+		selected: 'Selected',
 	},
 	groups: {
 		counted: {
@@ -144,4 +146,5 @@ export const importMessages = {
 		done: 'Done',
 		toast: 'File imported',
 	},
+	share: '{{part}} of {{total}}',
 } as const;

@@ -46,6 +46,7 @@ export const importMessages: Translation<typeof english> = {
 		dateOrder: 'À quelle date correspond « {{value}} » ?',
 		decimalMark: 'À quel montant correspond « {{value}} » ?',
 		sign: 'Les montants comme « {{value}} » sont-ils des sorties ou des entrées ?',
+		hint: 'Le fichier peut se lire de plusieurs façons. Votre réponse vaut pour toutes les lignes.',
 	},
 	dateOrders: {
 		dayFirst: 'Jour en premier',
@@ -96,6 +97,7 @@ export const importMessages: Translation<typeof english> = {
 			'{{count}} catégorie dépasse votre limite. Ses opérations restent sans catégorie.',
 		excessCategories_other:
 			'{{count}} catégories dépassent votre limite. Leurs opérations restent sans catégorie.',
+		selected: 'Sélection',
 	},
 	groups: {
 		counted: {
@@ -150,4 +152,5 @@ export const importMessages: Translation<typeof english> = {
 		done: 'Terminé',
 		toast: 'Fichier importé',
 	},
+	share: '{{part}} sur {{total}}',
 };

@@ -46,6 +46,7 @@ export const importMessages: Translation<typeof english> = {
 		dateOrder: 'Che data è “{{value}}”?',
 		decimalMark: 'Quanto vale “{{value}}”?',
 		sign: 'Gli importi come “{{value}}” sono uscite o entrate?',
+		hint: 'Il file si può leggere in più modi. La tua risposta vale per tutte le righe.',
 	},
 	dateOrders: {
 		dayFirst: 'Prima il giorno',
@@ -96,6 +97,7 @@ export const importMessages: Translation<typeof english> = {
 			'{{count}} categoria supera il tuo limite. Le sue voci restano senza categoria.',
 		excessCategories_other:
 			'{{count}} categorie superano il tuo limite. Le loro voci restano senza categoria.',
+		selected: 'Selezionate',
 	},
 	groups: {
 		counted: {
@@ -150,4 +152,5 @@ export const importMessages: Translation<typeof english> = {
 		done: 'Fine',
 		toast: 'File importato',
 	},
+	share: '{{part}} di {{total}}',
 };

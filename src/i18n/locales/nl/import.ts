@@ -48,6 +48,7 @@ export const importMessages: Translation<typeof english> = {
 		dateOrder: 'Welke datum is ‘{{value}}’?',
 		decimalMark: 'Hoeveel is ‘{{value}}’?',
 		sign: 'Zijn bedragen zoals ‘{{value}}’ uitgaven of inkomsten?',
+		hint: 'Het bestand is op meer manieren te lezen. Je antwoord geldt voor alle rijen.',
 	},
 	dateOrders: {
 		dayFirst: 'Dag eerst',
@@ -98,6 +99,7 @@ export const importMessages: Translation<typeof english> = {
 			'{{count}} categorie valt buiten je limiet. Die boekingen krijgen geen categorie.',
 		excessCategories_other:
 			'{{count}} categorieën vallen buiten je limiet. Die boekingen krijgen geen categorie.',
+		selected: 'Geselecteerd',
 	},
 	groups: {
 		counted: {
@@ -152,4 +154,5 @@ export const importMessages: Translation<typeof english> = {
 		done: 'Klaar',
 		toast: 'Bestand geïmporteerd',
 	},
+	share: '{{part}} van {{total}}',
 };

@@ -46,6 +46,7 @@ export const importMessages: Translation<typeof english> = {
 		dateOrder: 'Que data é “{{value}}”?',
 		decimalMark: 'Quanto é “{{value}}”?',
 		sign: 'Valores como “{{value}}” são saídas ou entradas?',
+		hint: 'O arquivo pode ser lido de mais de um jeito. Sua resposta vale para todas as linhas.',
 	},
 	dateOrders: {
 		dayFirst: 'Dia primeiro',
@@ -96,6 +97,7 @@ export const importMessages: Translation<typeof english> = {
 			'{{count}} categoria passa do seu limite. Os lançamentos dela ficam sem categoria.',
 		excessCategories_other:
 			'{{count}} categorias passam do seu limite. Os lançamentos delas ficam sem categoria.',
+		selected: 'Selecionados',
 	},
 	groups: {
 		counted: {
@@ -150,4 +152,5 @@ export const importMessages: Translation<typeof english> = {
 		done: 'Concluir',
 		toast: 'Arquivo importado',
 	},
+	share: '{{part}} de {{total}}',
 };
