@@ -98,6 +98,12 @@ test.describe('the widgets page', () => {
 		await expect(page.getByText('Widgets are unlocked with Premium.')).toBeVisible();
 	});
 
+	test('opens the Log sheet from its preview of today’s figure', async ({ page }) => {
+		await getButton(page, /^Left today €70.00/).click();
+
+		await expect(page.getByTestId('log-amount')).toBeFocused();
+	});
+
 	test('expands a surface to its steps', async ({ page }) => {
 		await getButton(page, /^Siri/).click();
 

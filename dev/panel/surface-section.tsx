@@ -19,6 +19,7 @@ import { PanelSection, type SectionProps } from './panel-section';
 
 const ENTRY_AMOUNT = 40;
 
+const PLATFORM_LABEL = 'Platform of the widgets page';
 const PLATFORM_OPTIONS = [
 	{ value: 'ios', label: 'iPhone' },
 	{ value: 'android', label: 'Android' },
@@ -77,8 +78,9 @@ export function SurfaceSection({ tools }: SectionProps): ReactElement {
 				value={`${outlook?.days.length ?? 0} days`}
 				renderPicker={() => <Footnote>{JSON.stringify(outlook ?? null, null, 2)}</Footnote>}
 			/>
+			<Footnote>{PLATFORM_LABEL}</Footnote>
 			<ChipGroup
-				label="Platform of the widgets page"
+				label={PLATFORM_LABEL}
 				options={PLATFORM_OPTIONS}
 				value={platform}
 				onChange={(value) => sharedStorage.setState({ platform: value })}

@@ -1,6 +1,7 @@
+import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Figure } from '@/components/ui/figure';
 import { Icon } from '@/components/ui/icon';
@@ -11,7 +12,7 @@ import { useHead, useLedgerQuery } from '@/hooks/use-ledger';
 import { useI18n } from '@/i18n/use-i18n';
 import { STATUS_LABEL_NAMES } from '@/widgets/widget-content';
 
-/** A picture of the home-screen widget with today's own figure. */
+/** The home-screen widget's look, with today's figure. Like the widget, it opens the Log sheet. */
 export function WidgetPreview(): ReactElement | null {
 	const { t, formatMoney } = useI18n();
 	const { mainCurrency } = useHead().settings;
@@ -22,13 +23,13 @@ export function WidgetPreview(): ReactElement | null {
 	const title = t(`surfaces.labels.${STATUS_LABEL_NAMES[status]}`);
 	const amount = formatMoney(remaining, mainCurrency);
 	return (
-		<View
-			accessible
-			role="img"
-			aria-label={`${t('surfaces.preview')}. ${title}: ${amount}`}
-			className="bg-chip px-8 py-7"
-		>
-			<View className="flex-row items-center gap-4 rounded-sheet bg-ground p-4">
+		<View className="bg-chip px-8 py-7">
+			<Pressable
+				role="button"
+				aria-label={`${title} ${amount}. ${t('surfaces.labels.logExpense')}`}
+				onPress={() => router.push('/log')}
+				className="flex-row items-center gap-4 rounded-sheet bg-ground p-4 active:opacity-70"
+			>
 				<View className="flex-1 gap-1">
 					<Text variant="label" tone="muted">
 						{title}
@@ -43,7 +44,7 @@ export function WidgetPreview(): ReactElement | null {
 				<View className="h-12 w-12 items-center justify-center rounded-full bg-accent">
 					<Icon icon={Plus} tone="onAccent" size={24} />
 				</View>
-			</View>
+			</Pressable>
 		</View>
 	);
 }

@@ -28,8 +28,7 @@ export const surfacesMessages: Translation<typeof english> = {
 		title: 'Noch kein Budget',
 		message: 'Tippe, um Evenday einzurichten.',
 	},
-	title: 'Widgets und Kurzbefehle',
-	preview: 'Widget-Vorschau',
+	title: 'Widgets und mehr',
 	widgetsBand: 'Widgets',
 	freeBand: 'Immer kostenlos',
 	access: {
@@ -54,7 +53,7 @@ export const surfacesMessages: Translation<typeof english> = {
 			step2: 'Wähle Evenday und eine Größe. Das breite zeigt auch morgen und deine letzten Kategorien.',
 		},
 		lockScreen: {
-			title: 'Sperrbildschirm',
+			title: 'Sperr\u00ADbildschirm',
 			summary: 'Im Blick, ohne zu entsperren',
 			step1: 'Halte den Sperrbildschirm gedrückt, tippe auf „Anpassen“ und dann auf den Widget-Bereich.',
 			step2: 'Wähle Evenday und füge „Heute übrig“, die Taste + oder beides hinzu.',
@@ -72,7 +71,7 @@ export const surfacesMessages: Translation<typeof english> = {
 			step2: 'Willst du nur nachsehen, frag „Was ist in Evenday übrig?“',
 		},
 		control: {
-			title: 'Kontrollzentrum',
+			title: 'Kontroll\u00ADzentrum',
 			summary: 'Aus jeder App heraus erfassen',
 			step1: 'Öffne ab iOS 18 das Kontrollzentrum und tippe auf + und „Steuerelement hinzufügen“.',
 			step2: 'Suche nach Evenday und wähle „Neue Ausgabe“.',
@@ -90,14 +89,14 @@ export const surfacesMessages: Translation<typeof english> = {
 			step2: 'Tippe auf der Uhr auf +, gib den Betrag ein und wähle eine Kategorie. Er kommt von selbst aufs iPhone.',
 		},
 		androidHome: {
-			title: 'Startbildschirm',
+			title: 'Start\u00ADbildschirm',
 			summary: 'Was heute übrig ist, mit + zum Erfassen',
 			step1: 'Halte den Startbildschirm gedrückt und tippe auf „Widgets“.',
 			step2: 'Zieh Evenday an seinen Platz. Mach es höher, um auch morgen zu sehen.',
 		},
 		tile: {
-			title: 'Schnelleinstellungen',
-			summary: 'Aus jeder App oder vom Sperrbildschirm erfassen',
+			title: 'Schnell\u00ADeinstellungen',
+			summary: 'Aus jeder App oder vom Sperr\u00ADbildschirm erfassen',
 			step1: 'Wische zweimal von oben nach unten und tippe auf den Stift.',
 			step2: 'Zieh „Neue Ausgabe“ zu deinen Kacheln. Ist das Handy gesperrt, entsperrst du es zuerst.',
 		},

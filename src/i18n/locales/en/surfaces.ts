@@ -26,7 +26,6 @@ export const surfacesMessages = {
 		message: 'Tap to set up Evenday.',
 	},
 	title: 'Widgets and shortcuts',
-	preview: 'Widget preview',
 	widgetsBand: 'Widgets',
 	freeBand: 'Always free',
 	access: {

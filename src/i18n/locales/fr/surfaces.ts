@@ -29,7 +29,6 @@ export const surfacesMessages: Translation<typeof english> = {
 		message: 'Touchez pour configurer Evenday.',
 	},
 	title: 'Widgets et raccourcis',
-	preview: 'Aperçu du widget',
 	widgetsBand: 'Widgets',
 	freeBand: 'Toujours gratuit',
 	access: {

@@ -29,7 +29,6 @@ export const surfacesMessages: Translation<typeof english> = {
 		message: 'Tocca per configurare Evenday.',
 	},
 	title: 'Widget e scorciatoie',
-	preview: 'Anteprima del widget',
 	widgetsBand: 'Widget',
 	freeBand: 'Sempre gratis',
 	access: {

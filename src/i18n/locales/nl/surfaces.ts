@@ -28,8 +28,7 @@ export const surfacesMessages: Translation<typeof english> = {
 		title: 'Nog geen budget',
 		message: 'Tik om Evenday in te stellen.',
 	},
-	title: 'Widgets en snelle acties',
-	preview: 'Voorbeeld van de widget',
+	title: 'Widgets en meer',
 	widgetsBand: 'Widgets',
 	freeBand: 'Altijd gratis',
 	access: {

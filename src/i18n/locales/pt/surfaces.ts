@@ -29,7 +29,6 @@ export const surfacesMessages: Translation<typeof english> = {
 		message: 'Toque para configurar o Evenday.',
 	},
 	title: 'Widgets e atalhos',
-	preview: 'Prévia do widget',
 	widgetsBand: 'Widgets',
 	freeBand: 'Sempre grátis',
 	access: {
