@@ -77,5 +77,5 @@ export function parseAssetValues(
 	const symbolText = hasSymbolField(values, canFetchPrices) ? values.symbol.trim() : '';
 	const symbol = isLive || symbolText ? readSymbol(type, symbolText, reader, t) : undefined;
 	const quantity = isLive || values.quantity.trim() ? reader.readQuantity('quantity') : undefined;
-	return { ...draft, symbol, quantity, name: name.trim() || symbolText.toUpperCase() };
+	return { ...draft, symbol, quantity, name: name.trim() || values.symbol.toUpperCase() };
 }
