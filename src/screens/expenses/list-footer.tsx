@@ -7,12 +7,25 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { QueryFallback } from '@/components/ui/query-fallback';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { openPremium } from '@/hooks/use-premium-gate';
 import { useI18n } from '@/i18n/use-i18n';
 
 import type { TransactionSearch } from './use-transaction-search';
 
 type ListFooterProps = { search: TransactionSearch; onClearSearch: () => void };
+
+function NoMatchState({ onClearSearch }: Pick<ListFooterProps, 'onClearSearch'>): ReactElement {
+	const { t } = useI18n();
+	useAnnouncement(t('expenses.noMatch'));
+	return (
+		<EmptyState
+			icon={SearchX}
+			message={t('expenses.noMatch')}
+			action={{ label: t('expenses.showAll'), onPress: onClearSearch }}
+		/>
+	);
+}
 
 /** What follows the last row: progress, a failed read, an empty state or the free limit. */
 export function ListFooter({ search, onClearSearch }: ListFooterProps): ReactElement {
@@ -25,13 +38,7 @@ export function ListFooter({ search, onClearSearch }: ListFooterProps): ReactEle
 	const isFiltered = filter.terms.length > 0 || filter.categoryId !== undefined;
 	return (
 		<>
-			{isEmpty && isFiltered && (
-				<EmptyState
-					icon={SearchX}
-					message={t('expenses.noMatch')}
-					action={{ label: t('expenses.showAll'), onPress: onClearSearch }}
-				/>
-			)}
+			{isEmpty && isFiltered && <NoMatchState onClearSearch={onClearSearch} />}
 			{isEmpty && !isFiltered && !hasLockedHistory && (
 				<EmptyState
 					icon={ReceiptText}

@@ -15,6 +15,8 @@ import { getItemAmountMain } from '@/core/recurring/item-amount';
 import { getReservePlan } from '@/core/recurring/overview';
 import { useI18n, type Localizer } from '@/i18n/use-i18n';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 function getItemIcon(head: Head, item: RecurringItem): LucideIcon {
 	if (!item.active) return Pause;
 	if (item.kind === 'income') return Banknote;
@@ -36,7 +38,7 @@ function getSubtitle(
 	if (!item.active) return frequency;
 	const schedule = t('recurring.schedule', {
 		frequency,
-		date: formatNearbyDay(item.nextDueDay, head.currentDay),
+		date: formatNearbyDay(item.nextDueDay, head.currentDay).replaceAll(' ', NO_BREAK_SPACE),
 	});
 	const plan = getReservePlan(head, item);
 	if (!plan) return schedule;

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { getFieldRate } from '@/components/forms/rate-field';
 import { hasArithmetic, parseAmount } from '@/core/input/amount';
+import type { Minor } from '@/core/money';
 import type { Head } from '@/core/records/head';
 import { getItemAmountMain } from '@/core/recurring/item-amount';
 import { getReservePlan, type ReservePlan } from '@/core/recurring/overview';
@@ -23,14 +24,16 @@ function getEffectText(
 ): string | undefined {
 	if (!figures) return undefined;
 	const { setupState, settings } = ledger.head;
-	if (setupState === 'open') {
-		return t('recurring.effect.today', {
-			amount: formatMoney(figures.fund, settings.mainCurrency),
-		});
+	const formatMain = (amount: Minor): string => formatMoney(amount, settings.mainCurrency);
+	if (figures.balance < 0) {
+		return t('recurring.effect.shortfall', { amount: formatMain(-figures.balance) });
 	}
-	return t(figures.isLastDay ? 'recurring.effect.leftover' : 'recurring.effect.tomorrow', {
-		amount: formatMoney(figures.next.ifAllUsed, settings.mainCurrency),
-	});
+	if (setupState === 'open') {
+		return t('recurring.effect.today', { amount: formatMain(figures.fund) });
+	}
+	return figures.isLastDay
+		? t('recurring.effect.leftover', { amount: formatMain(figures.balance) })
+		: t('recurring.effect.tomorrow', { amount: formatMain(figures.next.ifAllUsed) });
 }
 
 export function useItemPreview(

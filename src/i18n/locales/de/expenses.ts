@@ -7,7 +7,7 @@ export const expensesMessages: Translation<typeof english> = {
 		categories: 'Kategorien',
 		wallets: 'Geldbörsen',
 	},
-	search: 'Notiz, Kategorie, Betrag suchen',
+	search: 'Notiz, Kategorie, Betrag',
 	filter: 'Nach Kategorie filtern',
 	allCategories: 'Alle',
 	upcoming: 'Geplant · {{date}}',

@@ -6,7 +6,7 @@ export const categoriesMessages = {
 	archivedSection: 'Archived',
 	freeLimit:
 		'{{limit}} categories are free, and archived ones don’t count. Premium has no limit.',
-	followsLanguage: 'This name follows the app’s language until you change it.',
+	followsLanguage: 'Follows the app’s language until you rename it.',
 	icon: 'Icon',
 	archive: 'Archive',
 	archiveHint: 'Its entries stay, and you can bring it back.',

@@ -4,7 +4,7 @@ export const expensesMessages = {
 		categories: 'Categories',
 		wallets: 'Wallets',
 	},
-	search: 'Search note, category or amount',
+	search: 'Note, category or amount',
 	filter: 'Filter by category',
 	allCategories: 'All',
 	upcoming: 'Upcoming · {{date}}',

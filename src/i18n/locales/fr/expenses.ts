@@ -7,7 +7,7 @@ export const expensesMessages: Translation<typeof english> = {
 		categories: 'Catégories',
 		wallets: 'Porte-monnaie',
 	},
-	search: 'Chercher note, catégorie, montant',
+	search: 'Note, catégorie, montant',
 	filter: 'Filtrer par catégorie',
 	allCategories: 'Toutes',
 	upcoming: 'À venir · {{date}}',

@@ -7,7 +7,7 @@ export const expensesMessages: Translation<typeof english> = {
 		categories: 'Categorie',
 		wallets: 'Portafogli',
 	},
-	search: 'Cerca nota, categoria o importo',
+	search: 'Nota, categoria o importo',
 	filter: 'Filtra per categoria',
 	allCategories: 'Tutte',
 	upcoming: 'In arrivo · {{date}}',

@@ -7,7 +7,7 @@ export const expensesMessages: Translation<typeof english> = {
 		categories: 'Categorieën',
 		wallets: 'Portemonnees',
 	},
-	search: 'Zoek notitie, categorie of bedrag',
+	search: 'Notitie, categorie, bedrag',
 	filter: 'Filter op categorie',
 	allCategories: 'Alle',
 	upcoming: 'Gepland · {{date}}',

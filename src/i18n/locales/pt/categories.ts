@@ -9,7 +9,7 @@ export const categoriesMessages: Translation<typeof english> = {
 	archivedSection: 'Arquivadas',
 	freeLimit:
 		'A versão grátis inclui {{limit}} categorias, sem contar as arquivadas. No Premium não há limite.',
-	followsLanguage: 'Este nome acompanha o idioma do app até você alterá-lo.',
+	followsLanguage: 'Acompanha o idioma do app até ser renomeada.',
 	icon: 'Ícone',
 	archive: 'Arquivar',
 	archiveHint: 'Os lançamentos ficam, e você pode reativá-la.',

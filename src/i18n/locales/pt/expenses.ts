@@ -7,7 +7,7 @@ export const expensesMessages: Translation<typeof english> = {
 		categories: 'Categorias',
 		wallets: 'Carteiras',
 	},
-	search: 'Buscar nota, categoria ou valor',
+	search: 'Nota, categoria ou valor',
 	filter: 'Filtrar por categoria',
 	allCategories: 'Todas',
 	upcoming: 'Agendado · {{date}}',
