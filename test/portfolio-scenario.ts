@@ -43,7 +43,7 @@ export const STOCK_QUOTE: PriceQuote = {
 };
 
 export class PortfolioScenario extends Scenario {
-	rates: RatesResponse | undefined = RATES;
+	rates?: RatesResponse = RATES;
 
 	saveAsset(input: AssetInput) {
 		return this.applyChange((ledger) => saveAsset(ledger, input));

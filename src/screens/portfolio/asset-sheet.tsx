@@ -17,7 +17,6 @@ import { useAllowances } from '@/hooks/use-allowances';
 import { useI18n } from '@/i18n/use-i18n';
 
 import { usesLivePrice } from './asset-values';
-import { HOLDING_ICONS } from './holding-labels';
 import { LivePriceRow, MarketFields } from './market-fields';
 import { useAssetForm } from './use-asset-form';
 
@@ -32,12 +31,11 @@ export function AssetSheet({ head, stored }: { head: Head; stored?: Asset }): Re
 	const typeOptions = ASSET_TYPES.map((value) => ({
 		value,
 		label: t(`portfolio.types.${value}`),
-		icon: HOLDING_ICONS[value],
 	}));
 
 	return (
 		<Sheet
-			title={t(stored ? 'portfolio.editAsset' : 'portfolio.addAsset')}
+			title={t(stored ? 'portfolio.editAsset' : 'portfolio.newAsset')}
 			isDirty={form.isDirty}
 			action={
 				stored && (

@@ -50,6 +50,12 @@ export function hasSymbolField(values: AssetValues, canFetchPrices: boolean): bo
 	return values.type !== 'cash' && (values.prefersLivePrice || !canFetchPrices);
 }
 
+/** A stock or coin with no name is named after its symbol. */
+function readName(values: AssetValues, reader: FieldReader<AssetValues>, t: TFunction): string {
+	const defaultName = values.type === 'cash' ? '' : values.symbol.trim().toUpperCase();
+	return values.name.trim() || defaultName || reader.rejectField('name', t('errors.nameBlank'));
+}
+
 function readSymbol(
 	type: SymbolType,
 	text: string,
@@ -67,7 +73,8 @@ export function parseAssetValues(
 	reader: FieldReader<AssetValues>,
 	{ canFetchPrices, t }: { canFetchPrices: boolean; t: TFunction }
 ): AssetDraft {
-	const { type, name, currency, includeInRunway } = values;
+	const { type, currency, includeInRunway } = values;
+	const name = readName(values, reader, t);
 	const isLive = usesLivePrice(values, canFetchPrices);
 	const manualValue = isLive ? undefined : reader.readAmount('amount', currency);
 	const draft = { type, name, currency, includeInRunway, manualValue };
@@ -77,5 +84,5 @@ export function parseAssetValues(
 	const symbolText = hasSymbolField(values, canFetchPrices) ? values.symbol.trim() : '';
 	const symbol = isLive || symbolText ? readSymbol(type, symbolText, reader, t) : undefined;
 	const quantity = isLive || values.quantity.trim() ? reader.readQuantity('quantity') : undefined;
-	return { ...draft, symbol, quantity, name: name.trim() || values.symbol.toUpperCase() };
+	return { ...draft, symbol, quantity };
 }

@@ -33,12 +33,14 @@ function getSubtitle(
 /** A priced asset shows its change since yesterday; a foreign one, its value in its own currency. */
 function getValueDetail(
 	{ holding, displayCurrency }: HoldingRowProps,
-	{ formatMoney, formatPercent }: Localizer
+	{ t, formatMoney, formatPercent }: Localizer
 ): string | undefined {
 	const { asset, value, valueMain, yesterdayValueMain } = holding;
 	if (asset?.lastQuote && valueMain && yesterdayValueMain && valueMain !== yesterdayValueMain) {
 		return formatPercent(valueMain / yesterdayValueMain - 1, { signed: true });
 	}
+	const isCarriedForward = !value && valueMain !== undefined;
+	if (isCarriedForward) return t('portfolio.status.noPrice');
 	const money = value && roundValue(value);
 	if (!money || money.currency === displayCurrency) return undefined;
 	return formatMoney(money.amount, money.currency);

@@ -35,13 +35,15 @@ export function RunwayHeadline({ runway }: { runway: Runway }): ReactElement {
 	return (
 		<View className="gap-3 px-5 pb-5 pt-2">
 			<View accessible aria-live={Platform.select({ web: 'polite' })}>
-				<Text variant="label" tone="muted">
-					{t('runway.label')}
-				</Text>
 				{runway.status === 'ready' ? (
-					<Figure testID="runway-figure">{headline}</Figure>
+					<>
+						<Text variant="label" tone="muted">
+							{t('runway.label')}
+						</Text>
+						<Figure testID="runway-figure">{headline}</Figure>
+					</>
 				) : (
-					<Text variant="title" testID="runway-figure" className="py-2">
+					<Text variant="title" testID="runway-figure" className="pb-1">
 						{headline}
 					</Text>
 				)}

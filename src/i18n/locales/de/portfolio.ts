@@ -53,7 +53,7 @@ export const portfolioMessages: Translation<typeof english> = {
 		updated: '{{source}} · evtl. verzögert · Stand {{time}}',
 		stale: '{{source}} · evtl. verzögert · seit {{time}} nicht aktualisiert',
 	},
-	unvaluedNote: 'Anlagen ohne Preis oder Kurs zählen nicht zu den Summen.',
+	unvaluedNote: 'Anlagen ohne Preis oder Kurs zählen nicht mit.',
 	noDisplayRate:
 		'Für {{currency}} gibt es noch keinen Kurs, daher stehen die Anlagen in deiner Hauptwährung.',
 	premium: {
@@ -100,4 +100,5 @@ export const portfolioMessages: Translation<typeof english> = {
 		livePriceHint: 'Automatisch, evtl. verzögert',
 		livePricePremium: 'In Premium enthalten',
 	},
+	newAsset: 'Neue Anlage',
 };

@@ -50,7 +50,7 @@ export const portfolioMessages = {
 		updated: '{{source}} · may be delayed · updated {{time}}',
 		stale: '{{source}} · may be delayed · not updated since {{time}}',
 	},
-	unvaluedNote: 'Assets without a price or exchange rate are left out of the totals.',
+	unvaluedNote: 'Assets with no price or rate aren’t counted.',
 	noDisplayRate:
 		'There is no rate for {{currency}} yet, so assets are shown in your main currency.',
 	premium: {
@@ -97,4 +97,5 @@ export const portfolioMessages = {
 		livePriceHint: 'Updates by itself; may be delayed',
 		livePricePremium: 'Comes with Premium',
 	},
+	newAsset: 'New asset',
 } as const;

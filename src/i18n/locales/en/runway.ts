@@ -23,7 +23,7 @@ export const runwayMessages = {
 		everydayHint: '{{amount}} over {{days}} logged days',
 		billsHint: '{{amount}} over this month’s {{days}} days',
 		total: 'Average a day',
-		note: 'Covers up to 30 days before today, with wallet spending and less refunds.',
+		note: 'Based on up to 30 days before today. Wallet spending counts, and refunds are taken off.',
 	},
 	target: {
 		title: 'Make it last',

@@ -53,7 +53,7 @@ export const portfolioMessages: Translation<typeof english> = {
 		updated: '{{source}} · différé possible · mise à jour : {{time}}',
 		stale: '{{source}} · différé possible · non actualisé, derniers cours : {{time}}',
 	},
-	unvaluedNote: 'Les actifs sans cours ou sans taux sont exclus des totaux.',
+	unvaluedNote: 'Les actifs sans cours ou sans taux ne sont pas comptés.',
 	noDisplayRate:
 		'Faute de taux pour {{currency}}, les actifs sont affichés dans votre devise principale.',
 	premium: {
@@ -100,4 +100,5 @@ export const portfolioMessages: Translation<typeof english> = {
 		livePriceHint: 'Automatique, différé possible',
 		livePricePremium: 'Inclus dans Premium',
 	},
+	newAsset: 'Nouvel actif',
 };

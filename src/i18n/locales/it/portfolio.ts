@@ -53,7 +53,7 @@ export const portfolioMessages: Translation<typeof english> = {
 		updated: '{{source}} · possibile ritardo · aggiornamento: {{time}}',
 		stale: '{{source}} · possibile ritardo · non aggiornato, ultimi prezzi: {{time}}',
 	},
-	unvaluedNote: 'Le attività senza prezzo o cambio sono escluse dai totali.',
+	unvaluedNote: 'Le attività senza prezzo o cambio non sono conteggiate.',
 	noDisplayRate:
 		'Non c’è ancora un cambio per {{currency}}, quindi le attività sono nella tua valuta principale.',
 	premium: {
@@ -100,4 +100,5 @@ export const portfolioMessages: Translation<typeof english> = {
 		livePriceHint: 'Automatico, con possibile ritardo',
 		livePricePremium: 'Incluso in Premium',
 	},
+	newAsset: 'Nuova attività',
 };

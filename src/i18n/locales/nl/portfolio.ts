@@ -53,7 +53,7 @@ export const portfolioMessages: Translation<typeof english> = {
 		updated: '{{source}} · mogelijk vertraagd · bijgewerkt {{time}}',
 		stale: '{{source}} · mogelijk vertraagd · niet bijgewerkt sinds {{time}}',
 	},
-	unvaluedNote: 'Bezittingen zonder prijs of koers tellen niet mee in de totalen.',
+	unvaluedNote: 'Bezittingen zonder prijs of koers tellen niet mee.',
 	noDisplayRate:
 		'Er is nog geen koers voor {{currency}}, dus je bezittingen staan in je hoofdvaluta.',
 	premium: {
@@ -100,4 +100,5 @@ export const portfolioMessages: Translation<typeof english> = {
 		livePriceHint: 'Automatisch, mogelijk vertraagd',
 		livePricePremium: 'Inbegrepen bij Premium',
 	},
+	newAsset: 'Nieuwe bezitting',
 };

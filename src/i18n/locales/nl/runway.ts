@@ -26,7 +26,7 @@ export const runwayMessages: Translation<typeof english> = {
 		everydayHint: '{{amount}} in {{days}} bijgehouden dagen',
 		billsHint: '{{amount}} over de {{days}} dagen van deze maand',
 		total: 'Gemiddeld per dag',
-		note: 'Omvat maximaal 30 dagen vóór vandaag, met uitgaven uit portemonnees en min terugbetalingen.',
+		note: 'Omvat maximaal 30 dagen vóór vandaag, inclusief uitgaven uit portemonnees en na aftrek van terugbetalingen.',
 	},
 	target: {
 		title: 'Langer rondkomen',

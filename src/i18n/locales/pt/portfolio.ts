@@ -100,4 +100,5 @@ export const portfolioMessages: Translation<typeof english> = {
 		livePriceHint: 'Atualiza sozinha; pode haver atraso',
 		livePricePremium: 'Incluída no Premium',
 	},
+	newAsset: 'Novo ativo',
 };
