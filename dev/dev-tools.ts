@@ -36,6 +36,8 @@ export function createDevTools(app: App, services: DevServices): DevTools {
 			await app.refreshAll();
 		},
 		async wipeAppData() {
+			// Uninstalling starts with leaving the foreground, which flushes a pending backup.
+			await app.backup.backUpNow();
 			await app.ledger.eraseLedger();
 			for (const key of Object.keys(localStorage)) {
 				if (!key.startsWith(KEYS_OUTSIDE_APP_PREFIX)) localStorage.removeItem(key);

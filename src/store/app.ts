@@ -47,6 +47,8 @@ export function createApp(services: Services): App {
 	async function refreshAll(): Promise<void> {
 		starting ??= startFeatures();
 		await starting;
+		// A background launch on a locked phone may have been unable to read the records.
+		if (core.ledger.getState().status === 'unreadable') await core.ledger.openLedger();
 		await core.ledger.catchUp().catch(reportBackgroundError);
 		await Promise.all([
 			core.entitlement.refreshEntitlement(),

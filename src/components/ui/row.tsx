@@ -3,6 +3,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 
+import { getTextColumnStyle } from '@/theme/text-column';
+
 import { Icon } from './icon';
 import { Text, type TextTone } from './text';
 
@@ -33,6 +35,7 @@ const VARIANTS = {
 	hint: { title: 'body', value: 'note', valueTone: 'muted' },
 } as const;
 
+const MIN_TITLE_WIDTH = 108;
 const ROW_CLASSES = 'min-h-13 flex-row items-center gap-3 border-b border-rule px-5 py-2.5';
 
 /** A full-width ruled row. The value wraps under the title when both do not fit one line. */
@@ -54,7 +57,7 @@ export function Row({
 		<>
 			{leading ?? (icon && <Icon icon={icon} tone={tone} />)}
 			<View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-				<View className={value === undefined ? 'flex-1' : 'min-w-[45%] flex-1'}>
+				<View style={getTextColumnStyle(MIN_TITLE_WIDTH)}>
 					<Text variant={styles.title} tone={tone}>
 						{title}
 					</Text>

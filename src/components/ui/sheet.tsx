@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useI18n } from '@/i18n/use-i18n';
+import { getTextColumnStyle } from '@/theme/text-column';
 
 import { closeScreen } from './close-screen';
 import { Confirmation } from './confirmation';
@@ -14,6 +15,7 @@ import { useHardwareBack } from './use-hardware-back';
 
 const SNAP_POINTS = ['100%'];
 const TOP_GAP = 10;
+const MIN_TITLE_WIDTH = 104;
 const ANIMATION = { duration: 180 };
 
 type SheetProps = {
@@ -52,7 +54,7 @@ function SheetHeader({
 			>
 				<Text tone="muted">{t('common.cancel')}</Text>
 			</Pressable>
-			<View className="min-w-[35%] flex-1 items-center">
+			<View className="items-center" style={getTextColumnStyle(MIN_TITLE_WIDTH)}>
 				{titleControl ?? (
 					<Text
 						variant="strong"

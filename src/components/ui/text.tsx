@@ -46,7 +46,7 @@ export function Text({
 	return (
 		<NativeText
 			{...props}
-			className={`${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
+			className={`web:min-w-0 ${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
 			style={[PLATFORM_STYLE, style]}
 		/>
 	);

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Coins from 'lucide-react-native/icons/coins';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
@@ -13,36 +12,18 @@ import { useLedgerQuery } from '@/hooks/use-ledger';
 import { useI18n } from '@/i18n/use-i18n';
 
 import { BackupNotice } from '../backup/backup-notice';
+import { CloseMonthNotice } from '../close-month/close-month-notice';
 
 /** What the user must act on for the figure, and the records behind it, to stay right. */
 export function DailyNotices({ head }: { head: Head }): ReactElement {
-	const { t, formatMoney, formatMonth } = useI18n();
+	const { t, formatMoney } = useI18n();
 	const hasGap = useLedgerQuery(hasUncorrectedGap).data;
 	const [periodToClose] = listPeriodsToClose(head);
-	const leftover = periodToClose?.totals?.leftover ?? 0;
 	const withoutRate = findAmountWithoutRate(head);
 	return (
 		<>
 			{periodToClose && (
-				<Notice
-					icon={CalendarCheck}
-					message={t(
-						leftover < 0 ? 'daily.closeMonth.deficit' : 'daily.closeMonth.surplus',
-						{
-							amount: formatMoney(Math.abs(leftover), head.settings.mainCurrency),
-						}
-					)}
-					action={{
-						label: t('daily.closeMonth.action', {
-							month: formatMonth(periodToClose.id, 'name'),
-						}),
-						onPress: () =>
-							router.navigate({
-								pathname: '/close-month',
-								params: { id: periodToClose.id },
-							}),
-					}}
-				/>
+				<CloseMonthNotice period={periodToClose} currency={head.settings.mainCurrency} />
 			)}
 			{hasGap && (
 				<Notice

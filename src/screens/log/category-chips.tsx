@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 
 import { ChipGroup } from '@/components/forms/chip-group';
 import type { FieldProps } from '@/components/forms/field';
-import { getCategoryIcon } from '@/constants/category-icons';
 import type { Category } from '@/core/records/budget';
-import { getCategoryName } from '@/i18n/labels';
 import { useI18n } from '@/i18n/use-i18n';
+
+import { getCategoryOption } from '../categories/category-option';
 
 /** The category that is selected on opening comes first, so that it is in view. */
 export function CategoryChips({
@@ -18,11 +18,7 @@ export function CategoryChips({
 	const options = [
 		...categories.filter(({ id }) => id === initialId),
 		...categories.filter(({ id, archived }) => id !== initialId && !archived),
-	].map((category) => ({
-		value: category.id,
-		label: getCategoryName(category, t),
-		icon: getCategoryIcon(category.icon),
-	}));
+	].map((category) => getCategoryOption(category, t));
 	return (
 		<ChipGroup<string | null>
 			scrollable

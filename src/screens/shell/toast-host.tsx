@@ -9,8 +9,10 @@ import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useApp } from '@/hooks/use-app';
 import { getChangeErrorMessage } from '@/i18n/labels';
 import { useI18n } from '@/i18n/use-i18n';
+import { getTextColumnStyle } from '@/theme/text-column';
 
 const TOAST_DURATION_MS = 8000;
+const MIN_MESSAGE_WIDTH = 120;
 /** Clears the tab bar with its add button, and a form's footer. */
 const BOTTOM_OFFSET = 80;
 
@@ -45,7 +47,11 @@ export function ToastHost(): ReactElement | null {
 			className="absolute inset-x-3 min-h-12 flex-row flex-wrap items-center rounded-button bg-ink pl-4 pr-1"
 			style={{ bottom: insets.bottom + BOTTOM_OFFSET }}
 		>
-			<Text tone="ground" className="min-w-[50%] flex-1 py-3 pr-3">
+			<Text
+				tone="ground"
+				className="min-w-0 py-3 pr-3"
+				style={getTextColumnStyle(MIN_MESSAGE_WIDTH)}
+			>
 				{toast.message}
 			</Text>
 			{toast.onUndo && (
