@@ -29,6 +29,9 @@ import { DailyNotices } from './daily-notices';
 import { getExplanationText } from './explanation-text';
 import { NoIncomeState } from './no-income-state';
 
+/** Daily is not virtualised; Expenses lists the rest. */
+const MAX_LISTED_ENTRIES = 20;
+
 type DailyData = {
 	today: { figures: TodayFigures; explanation: Explanation } | undefined;
 	entries: Transaction[];
@@ -78,9 +81,15 @@ function DailyContent({ today, entries, head }: DailyData & { head: Head }): Rea
 				value={today && formatMoney(today.figures.spent, currency)}
 			/>
 			{entries.length === 0 && <EmptyState message={t('daily.nothingSpent')} />}
-			{entries.map((transaction) => (
+			{entries.slice(0, MAX_LISTED_ENTRIES).map((transaction) => (
 				<TransactionRow key={transaction.id} transaction={transaction} head={head} />
 			))}
+			{entries.length > MAX_LISTED_ENTRIES && (
+				<LinkRow
+					title={t('daily.allEntries', { count: entries.length })}
+					onPress={() => router.navigate('/expenses')}
+				/>
+			)}
 		</>
 	);
 }

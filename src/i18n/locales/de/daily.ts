@@ -57,4 +57,5 @@ export const dailyMessages: Translation<typeof english> = {
 		message: '{{name}} ({{amount}}) braucht einen Kurs, um zu zählen.',
 		none: 'Alle wiederkehrenden Posten haben einen Kurs.',
 	},
+	allEntries: 'Alle {{count}} Einträge ansehen',
 };

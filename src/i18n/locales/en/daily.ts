@@ -54,4 +54,5 @@ export const dailyMessages = {
 		message: '{{name}} ({{amount}}) needs a rate before it can count.',
 		none: 'Every recurring item has a rate.',
 	},
+	allEntries: 'See all {{count}} entries',
 } as const;

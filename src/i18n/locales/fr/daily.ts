@@ -57,4 +57,5 @@ export const dailyMessages: Translation<typeof english> = {
 		message: '{{name}} ({{amount}}) a besoin d’un taux pour compter.',
 		none: 'Tous les éléments récurrents ont un taux.',
 	},
+	allEntries: 'Voir les {{count}} opérations',
 };

@@ -57,4 +57,5 @@ export const dailyMessages: Translation<typeof english> = {
 		message: '{{name}} ({{amount}}) ha bisogno di un cambio per contare.',
 		none: 'Tutte le voci ricorrenti hanno un cambio.',
 	},
+	allEntries: 'Vedi tutte le {{count}} voci',
 };

@@ -57,4 +57,5 @@ export const dailyMessages: Translation<typeof english> = {
 		message: '{{name}} ({{amount}}) telt pas mee met een koers.',
 		none: 'Alle terugkerende posten hebben een koers.',
 	},
+	allEntries: 'Alle {{count}} boekingen bekijken',
 };

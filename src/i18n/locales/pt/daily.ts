@@ -57,4 +57,5 @@ export const dailyMessages: Translation<typeof english> = {
 		message: '{{name}} ({{amount}}) precisa de um câmbio para entrar na conta.',
 		none: 'Todos os itens recorrentes têm câmbio.',
 	},
+	allEntries: 'Ver os {{count}} lançamentos',
 };
