@@ -1,0 +1,125 @@
+import fc from 'fast-check';
+
+import { Scenario } from '../../../../test/scenario';
+import { closePeriod } from '../../budget/close';
+import { changePayDay } from '../../budget/pay-day';
+import { addDays, isDayInRange } from '../../calendar';
+import { getMonthRecords } from '../../ledger/ledger';
+import { saveVaultMovement } from '../../vault/movements';
+import { getHistory, listHistoryMonths } from '../history-months';
+
+function depositToVault(scenario: Scenario, amount: number) {
+	scenario.applyChange((ledger, context) =>
+		saveVaultMovement(ledger, { id: 'deposit', type: 'deposit', amount, note: '' }, context)
+	);
+}
+
+function listStates({ ledger }: Scenario) {
+	return listHistoryMonths(ledger, undefined).map(({ period, state }) => `${period.id} ${state}`);
+}
+
+function findMonth({ ledger }: Scenario, id: string) {
+	return listHistoryMonths(ledger, undefined).find(({ period }) => period.id === id);
+}
+
+test('months are listed latest first, each with its state', () => {
+	const scenario = new Scenario()
+		.openOn('2027-08-02')
+		.applyChange((ledger, context) =>
+			closePeriod(ledger, { periodId: '2027-06', destination: 'none' }, context)
+		);
+
+	expect(listStates(scenario)).toEqual(['2027-08 running', '2027-07 ended', '2027-06 closed']);
+});
+
+test('an ended month has saved its deposits and its leftover', () => {
+	const scenario = new Scenario();
+	scenario.saveEntry(1700_00);
+	depositToVault(scenario, 100_00);
+	scenario.openOn('2027-07-01');
+
+	expect(findMonth(scenario, '2027-06')?.totals).toMatchObject({
+		budget: 2100_00,
+		spent: 1700_00,
+		saved: 400_00,
+	});
+});
+
+test('the running month has saved only its deposits', () => {
+	const scenario = new Scenario();
+	depositToVault(scenario, 100_00);
+
+	expect(findMonth(scenario, '2027-06')?.totals?.saved).toBe(100_00);
+});
+
+test('an overspent month has negative savings', () => {
+	const scenario = new Scenario();
+	scenario.saveEntry(2250_00);
+	scenario.openOn('2027-07-01');
+
+	expect(findMonth(scenario, '2027-06')?.totals?.saved).toBe(-150_00);
+});
+
+test('ended months need no month file', () => {
+	const scenario = new Scenario();
+	while (scenario.today < '2028-05-10') scenario.openOn(addDays(scenario.today, 10));
+	const months = { '2028-05': getMonthRecords(scenario.ledger, '2028-05') };
+
+	expect(listHistoryMonths({ head: scenario.head, months }, undefined)).toHaveLength(12);
+});
+
+test('months before historyFirstDay are counted as locked', () => {
+	const { ledger } = new Scenario().openOn('2027-10-05');
+
+	const { months, lockedMonthCount } = getHistory(ledger, '2027-08-01');
+
+	expect(months.map(({ period }) => period.id)).toEqual(['2027-10', '2027-09', '2027-08']);
+	expect(lockedMonthCount).toBe(2);
+});
+
+test('a period that lies ahead after the date moves back is hidden', () => {
+	const scenario = new Scenario().openOn('2027-07-02').openOn('2027-06-30');
+
+	expect(listStates(scenario)).toEqual(['2027-06 running']);
+});
+
+describe('before set-up', () => {
+	test('only months with entries are listed', () => {
+		const scenario = new Scenario();
+		scenario.saveEntry(20_00, { day: '2027-02-14' });
+
+		expect(listStates(scenario)).toEqual(['2027-06 running', '2027-02 beforeSetup']);
+	});
+
+	test('entries of a first period that starts mid-month add no earlier month', () => {
+		const scenario = new Scenario({ payDay: 25 }, '2027-06-25');
+		scenario.saveEntry(20_00);
+
+		expect(listStates(scenario)).toEqual(['2027-06 running']);
+	});
+
+	test('every entry lies in exactly one listed month, for any pay day and any later change of it', () => {
+		const payDayArbitrary = fc.integer({ min: 1, max: 31 });
+		const dayOffsetArbitrary = fc.integer({ min: -120, max: -1 });
+		fc.assert(
+			fc.property(
+				payDayArbitrary,
+				payDayArbitrary,
+				dayOffsetArbitrary,
+				(payDay, newPayDay, dayOffset) => {
+					const scenario = new Scenario({ payDay }, '2027-06-15');
+					const { day } = scenario.saveEntry(20_00, {
+						day: addDays(scenario.today, dayOffset),
+					});
+					scenario.applyChange((ledger) => changePayDay(ledger, newPayDay));
+
+					const months = listHistoryMonths(scenario.ledger, undefined);
+
+					expect(months.filter(({ period }) => isDayInRange(day, period))).toHaveLength(
+						1
+					);
+				}
+			)
+		);
+	});
+});
