@@ -13,8 +13,11 @@ import type { Head } from '../records/head';
 export type MonthTotals = PeriodTotals & {
 	/** Income and adjustments, less bills. */
 	budget: Minor;
-	/** Vault deposits plus, once the period has ended, its signed leftover. */
-	saved: Minor;
+	/**
+	 * Vault deposits plus, once the period has ended, its signed leftover. `undefined` while days
+	 * that were not logged leave that leftover unknown.
+	 */
+	saved: Minor | undefined;
 };
 
 export type HistoryMonth = {
@@ -54,6 +57,12 @@ function getMonthState(head: Head, period: Period): HistoryMonth['state'] {
 	return period.lastDay < head.currentDay ? 'ended' : 'running';
 }
 
+function getSavedAmount(totals: PeriodTotals, state: HistoryMonth['state']): Minor | undefined {
+	if (state === 'running') return totals.savedToVault;
+	if (state === 'ended' && totals.notLoggedDayCount > 0) return undefined;
+	return totals.savedToVault + totals.leftover;
+}
+
 function summarizePeriod(ledger: Ledger, period: Period): HistoryMonth {
 	const state = getMonthState(ledger.head, period);
 	const totals = getPeriodTotals(ledger, period);
@@ -63,7 +72,7 @@ function summarizePeriod(ledger: Ledger, period: Period): HistoryMonth {
 		totals: {
 			...totals,
 			budget: totals.income + totals.adjustments - totals.fixed,
-			saved: totals.savedToVault + (state === 'running' ? 0 : totals.leftover),
+			saved: getSavedAmount(totals, state),
 		},
 	};
 }

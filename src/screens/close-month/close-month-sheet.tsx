@@ -1,9 +1,6 @@
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState, type ReactElement } from 'react';
 
 import { closeScreen } from '@/components/ui/close-screen';
-import { EmptyState } from '@/components/ui/empty-state';
-import { Sheet } from '@/components/ui/sheet';
 import { assertPeriodClosable } from '@/core/budget/close';
 import { getCurrentPeriod, listPeriodsToClose } from '@/core/budget/periods';
 import { getById } from '@/core/ledger/collections';
@@ -16,7 +13,8 @@ import { getChangeErrorMessage } from '@/i18n/labels';
 import { useI18n } from '@/i18n/use-i18n';
 
 import { CloseMonthForm } from './close-month-form';
-import { getClosedMessage, getCloseLabel } from './close-texts';
+import { getClosedMessage } from './close-texts';
+import { OpenMonthsSheet } from './open-months-sheet';
 
 type Step =
 	| { type: 'form'; period: Period }
@@ -54,7 +52,6 @@ export function CloseMonthSheet({
 	const head = useHead();
 	const [step, setStep] = useState(() => getFirstStep(head, periodId));
 	const periodsToClose = listPeriodsToClose(head);
-	const [nextPeriod] = periodsToClose;
 
 	function finishPeriod(period: Period): void {
 		if (periodsToClose.some(({ id }) => id !== period.id))
@@ -74,17 +71,11 @@ export function CloseMonthSheet({
 			? getChangeErrorMessage(step.error, localizer)
 			: `${getClosedMessage(step.period, localizer)} ${t('history.close.remaining', { count: periodsToClose.length })}`;
 	return (
-		<Sheet title={t('history.close.title')}>
-			<EmptyState
-				icon={CalendarCheck}
-				message={message}
-				action={
-					nextPeriod && {
-						label: getCloseLabel(nextPeriod, localizer),
-						onPress: () => setStep({ type: 'form', period: nextPeriod }),
-					}
-				}
-			/>
-		</Sheet>
+		<OpenMonthsSheet
+			title={t('history.close.title')}
+			message={message}
+			head={head}
+			onContinue={(period) => setStep({ type: 'form', period })}
+		/>
 	);
 }

@@ -9,10 +9,10 @@ import { closePeriod, type CloseInput } from '@/core/budget/close';
 import type { LedgerChange } from '@/core/ledger/ledger';
 import type { Head } from '@/core/records/head';
 import { getVaultBalance } from '@/core/vault/movements';
+import { getFundEffectText } from '@/hooks/fund-effect-text';
 import { useChangePreview, type ChangePreview } from '@/hooks/use-change-preview';
 import { useI18n } from '@/i18n/use-i18n';
 
-import { getNextFundText } from '../correct-balance/fund-effect-text';
 import type { CloseDraft } from './use-close-form';
 
 type Destination = CloseInput['destination'];
@@ -47,7 +47,7 @@ export function DestinationChoice({
 	const localizer = useI18n();
 	const { t, formatMoney } = localizer;
 	const vaultAfter = useClosePreview(draft, 'vault')?.ledger.head.vault;
-	const figuresAfter = useClosePreview(draft, 'carry')?.figures;
+	const carryPreview = useClosePreview(draft, 'carry');
 	const formatBalance = (vault: Head['vault']): string =>
 		formatMoney(getVaultBalance(vault), vault.currency);
 	const label = t(`history.close.${kind}.question`);
@@ -76,9 +76,7 @@ export function DestinationChoice({
 						value: 'carry',
 						icon: CalendarArrowUp,
 						label: t(`history.close.${kind}.carry`),
-						description:
-							figuresAfter &&
-							getNextFundText(figuresAfter, head.settings.mainCurrency, localizer),
+						description: getFundEffectText(carryPreview, localizer),
 					},
 					{
 						value: 'none',

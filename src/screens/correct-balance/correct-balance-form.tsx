@@ -12,6 +12,7 @@ import { getTodayFigures } from '@/core/budget/today';
 import type { LedgerChange } from '@/core/ledger/ledger';
 import type { Minor } from '@/core/money';
 import type { Head } from '@/core/records/head';
+import { getFundEffectText } from '@/hooks/fund-effect-text';
 import { useApp } from '@/hooks/use-app';
 import { useAppForm } from '@/hooks/use-app-form';
 import { useChangePreview } from '@/hooks/use-change-preview';
@@ -19,7 +20,6 @@ import { useLedgerQuery } from '@/hooks/use-ledger';
 import { useI18n } from '@/i18n/use-i18n';
 
 import { BalanceField, EMPTY_BALANCE, getFieldBalance, readBalance } from './balance-field';
-import { getFundEffectText } from './fund-effect-text';
 
 function createCorrection(balance: Minor): LedgerChange {
 	return (ledger, context) => correctBalance(ledger, balance, context);
@@ -42,10 +42,10 @@ export function CorrectBalanceForm({ head }: { head: Head }): ReactElement {
 		},
 	});
 	const balance = getFieldBalance(form.values, { currency, groupingMark });
-	const before = useLedgerQuery(getTodayFigures).data;
-	const after = useChangePreview(
+	const recordedBalance = useLedgerQuery(getTodayFigures).data?.balance;
+	const preview = useChangePreview(
 		useMemo(() => (balance === undefined ? undefined : createCorrection(balance)), [balance])
-	)?.figures;
+	);
 
 	return (
 		<Sheet
@@ -68,21 +68,21 @@ export function CorrectBalanceForm({ head }: { head: Head }): ReactElement {
 			<BalanceField
 				autoFocus
 				label={t('onboarding.balance.label')}
-				hint={getFundEffectText({ before, after }, currency, localizer)}
+				hint={getFundEffectText(preview, localizer)}
 				currency={currency}
 				amount={form.getFieldProps('balance')}
 				sign={form.getFieldProps('sign')}
 			/>
-			{before && (
+			{recordedBalance !== undefined && (
 				<Row
 					title={t('history.balance.recorded')}
-					value={formatMoney(before.balance, currency)}
+					value={formatMoney(recordedBalance, currency)}
 				/>
 			)}
-			{before && balance !== undefined && (
+			{recordedBalance !== undefined && balance !== undefined && (
 				<Row
 					title={t('history.balance.difference')}
-					value={formatMoney(balance - before.balance, currency, { signed: true })}
+					value={formatMoney(balance - recordedBalance, currency, { signed: true })}
 				/>
 			)}
 			<Footnote>{t('history.balance.footnote')}</Footnote>

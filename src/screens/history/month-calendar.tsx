@@ -151,7 +151,7 @@ export function MonthCalendar({
 						))}
 					</View>
 				))}
-				<View className="items-center px-1 pt-2.5">
+				<View className="items-center px-4 pt-2.5 min-[360px]:px-1">
 					<DayCounts totals={totals} />
 				</View>
 			</View>

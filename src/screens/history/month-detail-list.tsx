@@ -1,8 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 
-import { TransactionRow } from '@/components/transaction-row';
-import { Band } from '@/components/ui/band';
+import { TransactionList } from '@/components/transaction-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorText } from '@/components/ui/error-text';
 import { QueryFallback } from '@/components/ui/query-fallback';
@@ -11,9 +9,7 @@ import type { HistoryMonth } from '@/core/history/history-months';
 import { getMonthDetail, type MonthDetail } from '@/core/history/month-detail';
 import type { Period } from '@/core/records/budget';
 import type { Head } from '@/core/records/head';
-import { groupByDay, type DayGroup } from '@/core/search/day-groups';
 import { useHead, useLedgerQuery } from '@/hooks/use-ledger';
-import { getRelativeDayLabel } from '@/i18n/labels';
 import { useI18n } from '@/i18n/use-i18n';
 
 import { CloseMonthNotice } from '../close-month/close-month-notice';
@@ -63,21 +59,6 @@ function MonthOverview({
 	);
 }
 
-function DayBand({ group, head }: { group: DayGroup; head: Head }): ReactElement {
-	const localizer = useI18n();
-	const { day, netSpending } = group;
-	return (
-		<Band
-			label={getRelativeDayLabel(day, head.currentDay, localizer)}
-			value={
-				netSpending === undefined
-					? undefined
-					: localizer.formatMoney(netSpending, head.settings.mainCurrency)
-			}
-		/>
-	);
-}
-
 export function MonthDetailList({ month, previousPeriod }: MonthDetailListProps): ReactElement {
 	const { t } = useI18n();
 	const head = useHead();
@@ -89,28 +70,11 @@ export function MonthDetailList({ month, previousPeriod }: MonthDetailListProps)
 		)
 	);
 	const detail = query.data;
-	const items = useMemo(
-		() =>
-			groupByDay(detail?.transactions ?? []).flatMap((group) => [
-				group,
-				...group.transactions,
-			]),
-		[detail]
-	);
 	if (!detail) return <QueryFallback query={query} />;
 	return (
-		<FlashList
-			data={items}
-			keyExtractor={(item) => ('id' in item ? item.id : item.day)}
-			getItemType={(item) => ('id' in item ? 'transaction' : 'day')}
-			renderItem={({ item }) =>
-				'id' in item ? (
-					<TransactionRow transaction={item} head={head} />
-				) : (
-					<DayBand group={item} head={head} />
-				)
-			}
-			maintainVisibleContentPosition={{ disabled: true }}
+		<TransactionList
+			transactions={detail.transactions}
+			head={head}
 			ListHeaderComponent={
 				<MonthOverview
 					month={month}

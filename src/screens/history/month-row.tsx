@@ -4,9 +4,10 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
+import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text, type TextTone } from '@/components/ui/text';
 import type { HistoryMonth, MonthTotals } from '@/core/history/history-months';
-import type { Currency } from '@/core/money';
+import type { Currency, Minor } from '@/core/money';
 import { capitalizeFirst } from '@/i18n/date-format';
 import { useI18n } from '@/i18n/use-i18n';
 
@@ -27,6 +28,37 @@ function TotalCell({ label, value, tone }: TotalCellProps): ReactElement {
 	);
 }
 
+function SavedCell({
+	saved,
+	currency,
+}: {
+	saved: Minor | undefined;
+	currency: Currency;
+}): ReactElement {
+	const { t, formatMoney } = useI18n();
+	if (saved === undefined)
+		return <TotalCell label={t('history.saved')} value={t('history.unknown')} tone="muted" />;
+	const value = formatMoney(Math.abs(saved), currency);
+	if (saved < 0) return <TotalCell label={t('history.overspent')} value={value} tone="over" />;
+	return (
+		<TotalCell label={t('history.saved')} value={value} tone={saved > 0 ? 'accent' : 'ink'} />
+	);
+}
+
+function SpendingBar({ totals: { budget, spent } }: { totals: MonthTotals }): ReactElement {
+	const { t } = useI18n();
+	return (
+		// The cells below speak the same figures.
+		<View aria-hidden>
+			<ProgressBar
+				label={t('history.spent')}
+				ratio={spent / Math.max(budget, 1)}
+				tone={spent > budget ? 'over' : 'muted'}
+			/>
+		</View>
+	);
+}
+
 function TotalCells({
 	totals,
 	currency,
@@ -40,19 +72,7 @@ function TotalCells({
 		<View className="flex-row flex-wrap gap-y-1">
 			<TotalCell label={t('history.budget')} value={formatMoney(budget, currency)} />
 			<TotalCell label={t('history.spent')} value={formatMoney(spent, currency)} />
-			{saved < 0 ? (
-				<TotalCell
-					label={t('history.overspent')}
-					value={formatMoney(-saved, currency)}
-					tone="over"
-				/>
-			) : (
-				<TotalCell
-					label={t('history.saved')}
-					value={formatMoney(saved, currency)}
-					tone={saved > 0 ? 'accent' : 'ink'}
-				/>
-			)}
+			<SavedCell saved={saved} currency={currency} />
 		</View>
 	);
 }
@@ -88,6 +108,7 @@ export function MonthRow({
 				</View>
 				<Icon icon={ChevronRight} size={18} />
 			</View>
+			{totals && <SpendingBar totals={totals} />}
 			{totals && <TotalCells totals={totals} currency={currency} />}
 			{totals && <DayCounts totals={totals} />}
 		</Pressable>

@@ -49,6 +49,7 @@ export function TotalsSection({
 				title={leftoverKind === 'deficit' ? t('history.shortfall') : surplusTitle}
 				subtitle={destination && t(`history.destinations.${leftoverKind}.${destination}`)}
 				value={formatMain(totals.leftover)}
+				valueDetail={totals.saved === undefined ? t('history.balance.recorded') : undefined}
 				valueTone={leftoverKind === 'deficit' ? 'over' : undefined}
 			/>
 		</>

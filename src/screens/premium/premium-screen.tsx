@@ -85,7 +85,7 @@ export function PremiumScreen({ reason }: PremiumScreenProps): ReactElement {
 					trailing={isPremium && <Icon icon={Check} tone="accent" />}
 				/>
 			))}
-			{!isPremium && <Footnote>{t('premium.alwaysFree')}</Footnote>}
+			{!isPremium && <Footnote>{t('premium.footnote')}</Footnote>}
 		</Screen>
 	);
 }

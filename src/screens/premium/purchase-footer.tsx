@@ -20,8 +20,8 @@ export function PurchaseFooter({ purchases, onUnlocked }: PurchaseFooterProps): 
 	const { runAction, isRunning, errorMessage } = useAction(() => t('premium.storeFailed'));
 	const [lastOutcome, setLastOutcome] = useState<Exclude<PurchaseOutcome, 'unlocked'>>();
 	const status = isRunning ? 'waiting' : lastOutcome;
-	const statusText = t(`premium.status.${status ?? 'idle'}`);
-	useAnnouncement(status && statusText);
+	const statusText = status && t(`premium.status.${status}`);
+	useAnnouncement(statusText);
 
 	function sendRequest(request: typeof purchasePremium): void {
 		runAction(async () => {
@@ -35,13 +35,8 @@ export function PurchaseFooter({ purchases, onUnlocked }: PurchaseFooterProps): 
 	return (
 		<View className="gap-1 px-5 pb-1 pt-3">
 			<ErrorText message={errorMessage} className="pb-1.5 text-center" />
-			{!errorMessage && (
-				<Text
-					variant="note"
-					tone={status ? 'ink' : 'muted'}
-					aria-live="polite"
-					className="pb-1.5 text-center"
-				>
+			{statusText && (
+				<Text variant="note" role="status" className="pb-1.5 text-center">
 					{statusText}
 				</Text>
 			)}

@@ -9,22 +9,19 @@ import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 import { changePayDay } from '@/core/budget/pay-day';
 import { getCurrentPeriod, getPeriodStartDay } from '@/core/budget/periods';
-import { getTodayFigures } from '@/core/budget/today';
 import { addDays, countDaysBetween } from '@/core/calendar';
 import type { LedgerChange } from '@/core/ledger/ledger';
 import type { Head } from '@/core/records/head';
+import { getFundEffectText } from '@/hooks/fund-effect-text';
 import { useApp } from '@/hooks/use-app';
 import { useAppForm } from '@/hooks/use-app-form';
 import { useChangePreview } from '@/hooks/use-change-preview';
-import { useHead, useLedgerQuery } from '@/hooks/use-ledger';
+import { useHead } from '@/hooks/use-ledger';
 import { useI18n } from '@/i18n/use-i18n';
-
-import { getFundEffectText } from '../correct-balance/fund-effect-text';
 
 function PayDayEffect({ head, payDay }: { head: Head; payDay: number }): ReactElement {
 	const localizer = useI18n();
 	const { t, formatDay, formatDayRange } = localizer;
-	const before = useLedgerQuery(getTodayFigures).data;
 	const preview = useChangePreview(
 		useCallback<LedgerChange>((ledger) => changePayDay(ledger, payDay), [payDay])
 	);
@@ -33,11 +30,7 @@ function PayDayEffect({ head, payDay }: { head: Head; payDay: number }): ReactEl
 	const lengthText = t(addedDayCount > 0 ? 'settings.payDay.longer' : 'settings.payDay.shorter', {
 		count: Math.abs(addedDayCount),
 	});
-	const fundText = getFundEffectText(
-		{ before, after: preview?.figures },
-		head.settings.mainCurrency,
-		localizer
-	);
+	const fundText = getFundEffectText(preview, localizer);
 	return (
 		<View aria-live="polite" testID="pay-day-effect">
 			<Row

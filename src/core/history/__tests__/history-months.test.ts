@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { Scenario } from '../../../../test/scenario';
 import { closePeriod } from '../../budget/close';
 import { changePayDay } from '../../budget/pay-day';
-import { addDays, isDayInRange } from '../../calendar';
+import { addDays, getEarlierDay, isDayInRange, type Day } from '../../calendar';
 import { getMonthRecords } from '../../ledger/ledger';
 import { saveVaultMovement } from '../../vault/movements';
 import { getHistory, listHistoryMonths } from '../history-months';
@@ -12,6 +12,11 @@ function depositToVault(scenario: Scenario, amount: number) {
 	scenario.applyChange((ledger, context) =>
 		saveVaultMovement(ledger, { id: 'deposit', type: 'deposit', amount, note: '' }, context)
 	);
+}
+
+/** Opens the app often enough that every day counts as logged. */
+function advanceWithoutAbsence(scenario: Scenario, day: Day) {
+	while (scenario.today < day) scenario.openOn(getEarlierDay(addDays(scenario.today, 10), day));
 }
 
 function listStates({ ledger }: Scenario) {
@@ -36,7 +41,7 @@ test('an ended month has saved its deposits and its leftover', () => {
 	const scenario = new Scenario();
 	scenario.saveEntry(1700_00);
 	depositToVault(scenario, 100_00);
-	scenario.openOn('2027-07-01');
+	advanceWithoutAbsence(scenario, '2027-07-01');
 
 	expect(findMonth(scenario, '2027-06')?.totals).toMatchObject({
 		budget: 2100_00,
@@ -55,14 +60,23 @@ test('the running month has saved only its deposits', () => {
 test('an overspent month has negative savings', () => {
 	const scenario = new Scenario();
 	scenario.saveEntry(2250_00);
-	scenario.openOn('2027-07-01');
+	advanceWithoutAbsence(scenario, '2027-07-01');
 
 	expect(findMonth(scenario, '2027-06')?.totals?.saved).toBe(-150_00);
 });
 
+test('the savings of an unclosed month with days that were not logged are unknown', () => {
+	const scenario = new Scenario().openOn('2027-07-01');
+
+	expect(findMonth(scenario, '2027-06')?.totals).toMatchObject({
+		notLoggedDayCount: 29,
+		saved: undefined,
+	});
+});
+
 test('ended months need no month file', () => {
 	const scenario = new Scenario();
-	while (scenario.today < '2028-05-10') scenario.openOn(addDays(scenario.today, 10));
+	advanceWithoutAbsence(scenario, '2028-05-10');
 	const months = { '2028-05': getMonthRecords(scenario.ledger, '2028-05') };
 
 	expect(listHistoryMonths({ head: scenario.head, months }, undefined)).toHaveLength(12);

@@ -57,15 +57,11 @@ export const historyMessages: Translation<typeof english> = {
 	categoriesHint:
 		'Enthält Ausgaben aus Geldbörsen, verteilte Käufe und reine Verlaufseinträge. Sie zählen nicht als Tagesausgaben.',
 	noEntries: 'Keine Einträge in diesem Monat',
-	effect: {
-		today: 'Neues Tagesbudget: {{amount}}',
-		tomorrow: 'Ab morgen: {{amount}} pro Tag',
-	},
 	close: {
 		title: 'Monat abschließen',
 		done: 'Der {{month}} ist abgeschlossen.',
-		remaining_one: '{{count}} weiterer Monat ist noch offen.',
-		remaining_other: '{{count}} weitere Monate sind noch offen.',
+		remaining_one: 'Es ist noch {{count}} Monat offen.',
+		remaining_other: 'Es sind noch {{count}} Monate offen.',
 		notLogged_one: '{{count}} Tag wurde nicht erfasst.',
 		notLogged_other: '{{count}} Tage wurden nicht erfasst.',
 		actualQuestion: 'Was war am {{date}} abends wirklich übrig?',
@@ -102,4 +98,5 @@ export const historyMessages: Translation<typeof english> = {
 		closeFirst_other:
 			'Schließe zuerst die {{count}} beendeten Monate ab, damit ihre Restbeträge nicht doppelt zählen.',
 	},
+	unknown: 'Unbekannt',
 };

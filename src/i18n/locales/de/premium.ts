@@ -46,11 +46,9 @@ export const premiumMessages: Translation<typeof english> = {
 			detail: 'Auf Home- und Sperrbildschirm',
 		},
 	},
-	alwaysFree: 'Tagesbudget, Tresor, Geldbörsen und Backup sind immer kostenlos.',
 	purchase: 'Premium kaufen',
 	restore: 'Kauf wiederherstellen',
 	status: {
-		idle: 'Der Store zeigt den Preis, bevor du zahlst.',
 		waiting: 'Warten auf den Store …',
 		cancelled: 'Kauf abgebrochen. Es wurde nichts berechnet.',
 		unconfirmed:
@@ -61,4 +59,6 @@ export const premiumMessages: Translation<typeof english> = {
 	storeFailed:
 		'Der Store konnte das nicht abschließen. Prüfe die Verbindung und versuch es erneut.',
 	unavailable: 'In dieser Version von Evenday sind keine Käufe möglich.',
+	footnote:
+		'Der Store zeigt den Preis, bevor du zahlst. Tagesbudget, Tresor, Geldbörsen und Backup sind immer kostenlos.',
 };

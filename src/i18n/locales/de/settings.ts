@@ -42,7 +42,7 @@ export const settingsMessages: Translation<typeof english> = {
 		summary: 'Evenday hat kein Konto, keine Werbung und keine Nutzungsanalyse.',
 		device: {
 			title: 'Deine Daten',
-			body: 'Einträge, Budget, Tresor und Anlagen liegen auf diesem Handy. Der Server von Evenday erhält sie nie. Importierte Dateien werden auf dem Handy gelesen, und ein Export geht nur dorthin, wohin du ihn schickst.',
+			body: 'Einträge, Budget, Tresor und Anlagen liegen auf diesem Handy; ein iPhone nimmt sie in sein eigenes Backup auf. Der Server von Evenday erhält sie nie. Importierte Dateien werden auf dem Handy gelesen, und ein Export geht nur dorthin, wohin du ihn schickst.',
 		},
 		backup: {
 			title: 'Backup',

@@ -54,10 +54,6 @@ export const historyMessages = {
 	categoriesHint:
 		'Includes wallet, spread and history-only entries, which don’t count as daily spending.',
 	noEntries: 'No entries in this month',
-	effect: {
-		today: 'Today’s fund becomes {{amount}}',
-		tomorrow: 'From tomorrow: {{amount}} a day',
-	},
 	close: {
 		title: 'Close month',
 		done: '{{month}} is closed.',
@@ -86,7 +82,7 @@ export const historyMessages = {
 	},
 	balance: {
 		sign: 'Left or short',
-		left: 'Left',
+		left: 'Money left',
 		short: 'Short',
 		recorded: 'By your entries',
 		difference: 'Correction',
@@ -98,4 +94,5 @@ export const historyMessages = {
 		closeFirst_other:
 			'First close the {{count}} months that have ended, so that their leftovers aren’t counted twice.',
 	},
+	unknown: 'Unknown',
 } as const;

@@ -42,11 +42,9 @@ export const premiumMessages = {
 			detail: 'On your home and lock screen',
 		},
 	},
-	alwaysFree: 'Today’s figure, the vault, wallets and backup are always free.',
 	purchase: 'Get Premium',
 	restore: 'Restore purchase',
 	status: {
-		idle: 'The store shows the price before you pay.',
 		waiting: 'Waiting for the store…',
 		cancelled: 'Purchase cancelled. You weren’t charged.',
 		unconfirmed:
@@ -56,4 +54,6 @@ export const premiumMessages = {
 	},
 	storeFailed: 'The store couldn’t complete that. Check your connection and try again.',
 	unavailable: 'Purchases are unavailable in this version of Evenday.',
+	footnote:
+		'The store shows the price before you pay. Today’s figure, the vault, wallets and backup are always free.',
 } as const;

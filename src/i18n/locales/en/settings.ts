@@ -39,7 +39,7 @@ export const settingsMessages = {
 		summary: 'Evenday has no account, no ads and no analytics.',
 		device: {
 			title: 'Your records',
-			body: 'Your entries, budget, vault and assets are stored on this phone. Evenday’s server never receives them. A file you import is read on the phone, and an export goes only where you send it.',
+			body: 'Your entries, budget, vault and assets are stored on this phone, and an iPhone includes them in its own backup. Evenday’s server never receives them. A file you import is read on the phone, and an export goes only where you send it.',
 		},
 		backup: {
 			title: 'Backup',

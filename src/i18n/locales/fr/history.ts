@@ -57,10 +57,6 @@ export const historyMessages: Translation<typeof english> = {
 	categoriesHint:
 		'Inclut les opérations de porte-monnaie, étalées ou d’historique seul, qui ne comptent pas comme dépenses du jour.',
 	noEntries: 'Aucune opération pour ce mois',
-	effect: {
-		today: 'Le budget du jour passe à {{amount}}',
-		tomorrow: 'Dès demain : {{amount}} par jour',
-	},
 	close: {
 		title: 'Clôturer le mois',
 		done: '{{month}} est clôturé.',
@@ -102,4 +98,5 @@ export const historyMessages: Translation<typeof english> = {
 		closeFirst_other:
 			'Clôturez d’abord les {{count}} mois terminés, pour que leurs reliquats ne comptent pas deux fois.',
 	},
+	unknown: 'Inconnu',
 };

@@ -46,12 +46,9 @@ export const premiumMessages: Translation<typeof english> = {
 			detail: 'Sur l’écran d’accueil et verrouillé',
 		},
 	},
-	alwaysFree:
-		'Le budget du jour, le coffre, les porte-monnaie et la sauvegarde restent gratuits.',
 	purchase: 'Acheter Premium',
 	restore: 'Restaurer l’achat',
 	status: {
-		idle: 'La boutique affiche le prix avant le paiement.',
 		waiting: 'En attente de la boutique…',
 		cancelled: 'Achat annulé. Rien ne vous a été facturé.',
 		unconfirmed:
@@ -61,4 +58,6 @@ export const premiumMessages: Translation<typeof english> = {
 	},
 	storeFailed: 'La boutique n’a pas pu terminer. Vérifiez votre connexion et réessayez.',
 	unavailable: 'Les achats sont indisponibles dans cette version d’Evenday.',
+	footnote:
+		'La boutique affiche le prix avant le paiement. Le budget du jour, le coffre, les porte-monnaie et la sauvegarde restent gratuits.',
 };

@@ -42,7 +42,7 @@ export const settingsMessages: Translation<typeof english> = {
 		summary: 'Evenday fonctionne sans compte, sans publicité et sans mesure d’audience.',
 		device: {
 			title: 'Vos données',
-			body: 'Vos opérations, votre budget, votre coffre et vos actifs sont stockés sur ce téléphone. Le serveur d’Evenday ne les reçoit jamais. Un fichier importé est lu sur le téléphone, et un export ne va que là où vous l’envoyez.',
+			body: 'Vos opérations, votre budget, votre coffre et vos actifs sont stockés sur ce téléphone, et un iPhone les inclut dans sa propre sauvegarde. Le serveur d’Evenday ne les reçoit jamais. Un fichier importé est lu sur le téléphone, et un export ne va que là où vous l’envoyez.',
 		},
 		backup: {
 			title: 'Sauvegarde',

@@ -57,10 +57,6 @@ export const historyMessages: Translation<typeof english> = {
 	categoriesHint:
 		'Include le voci dei portafogli, quelle ripartite e quelle solo nello storico, che non contano come spese giornaliere.',
 	noEntries: 'Nessuna voce in questo mese',
-	effect: {
-		today: 'Il budget di oggi diventa {{amount}}',
-		tomorrow: 'Da domani: {{amount}} al giorno',
-	},
 	close: {
 		title: 'Chiudi il mese',
 		done: '{{month}} è chiuso.',
@@ -100,4 +96,5 @@ export const historyMessages: Translation<typeof english> = {
 		closeFirst_other:
 			'Chiudi prima i mesi conclusi ({{count}}), così gli avanzi non contano due volte.',
 	},
+	unknown: 'Non noto',
 };

@@ -46,11 +46,9 @@ export const premiumMessages: Translation<typeof english> = {
 			detail: 'In Home e nella schermata di blocco',
 		},
 	},
-	alwaysFree: 'Budget di oggi, cassaforte, portafogli e backup sono sempre gratuiti.',
 	purchase: 'Acquista Premium',
 	restore: 'Ripristina acquisto',
 	status: {
-		idle: 'Lo store mostra il prezzo prima del pagamento.',
 		waiting: 'In attesa dello store…',
 		cancelled: 'Acquisto annullato. Nessun addebito.',
 		unconfirmed:
@@ -60,4 +58,6 @@ export const premiumMessages: Translation<typeof english> = {
 	},
 	storeFailed: 'Lo store non ha completato l’operazione. Controlla la connessione e riprova.',
 	unavailable: 'Gli acquisti non sono disponibili in questa versione di Evenday.',
+	footnote:
+		'Lo store mostra il prezzo prima del pagamento. Budget di oggi, cassaforte, portafogli e backup sono sempre gratuiti.',
 };

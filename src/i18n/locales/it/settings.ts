@@ -42,7 +42,7 @@ export const settingsMessages: Translation<typeof english> = {
 		summary: 'Evenday non ha account, pubblicità né statistiche d’uso.',
 		device: {
 			title: 'I tuoi dati',
-			body: 'Voci, budget, cassaforte e attività sono salvati su questo telefono. Il server di Evenday non li riceve mai. Un file importato viene letto sul telefono e un’esportazione va solo dove la invii tu.',
+			body: 'Voci, budget, cassaforte e attività sono salvati su questo telefono, e un iPhone li include nel proprio backup. Il server di Evenday non li riceve mai. Un file importato viene letto sul telefono e un’esportazione va solo dove la invii tu.',
 		},
 		backup: {
 			title: 'Backup',

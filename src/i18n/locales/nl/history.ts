@@ -57,10 +57,6 @@ export const historyMessages: Translation<typeof english> = {
 	categoriesHint:
 		'Inclusief boekingen uit portemonnees, gespreide aankopen en boekingen die alleen in de geschiedenis staan. Die tellen niet als daguitgaven.',
 	noEntries: 'Geen boekingen in deze maand',
-	effect: {
-		today: 'Je dagbudget wordt {{amount}}',
-		tomorrow: 'Vanaf morgen: {{amount}} per dag',
-	},
 	close: {
 		title: 'Maand afsluiten',
 		done: '{{month}} is afgesloten.',
@@ -101,4 +97,5 @@ export const historyMessages: Translation<typeof english> = {
 		closeFirst_other:
 			'Sluit eerst de {{count}} afgelopen maanden af, zodat hun overschot niet dubbel telt.',
 	},
+	unknown: 'Onbekend',
 };

@@ -46,11 +46,9 @@ export const premiumMessages: Translation<typeof english> = {
 			detail: 'Op je begin- en toegangsscherm',
 		},
 	},
-	alwaysFree: 'Dagbudget, kluis, portemonnees en back-up zijn altijd gratis.',
 	purchase: 'Premium kopen',
 	restore: 'Aankoop herstellen',
 	status: {
-		idle: 'De store toont de prijs voordat je betaalt.',
 		waiting: 'Wachten op de store…',
 		cancelled: 'Aankoop geannuleerd. Er is niets afgeschreven.',
 		unconfirmed:
@@ -60,4 +58,6 @@ export const premiumMessages: Translation<typeof english> = {
 	},
 	storeFailed: 'De store kon dit niet afronden. Controleer je verbinding en probeer het opnieuw.',
 	unavailable: 'Aankopen zijn niet beschikbaar in deze versie van Evenday.',
+	footnote:
+		'De store toont de prijs voordat je betaalt. Dagbudget, kluis, portemonnees en back-up zijn altijd gratis.',
 };

@@ -42,7 +42,7 @@ export const settingsMessages: Translation<typeof english> = {
 		summary: 'Evenday heeft geen account, geen advertenties en geen gebruiksanalyse.',
 		device: {
 			title: 'Je gegevens',
-			body: 'Je boekingen, budget, kluis en bezittingen staan op deze telefoon. De server van Evenday ontvangt ze nooit. Een geïmporteerd bestand wordt op de telefoon gelezen en een export gaat alleen waar jij die heen stuurt.',
+			body: 'Je boekingen, budget, kluis en bezittingen staan op deze telefoon, en een iPhone neemt ze op in zijn eigen back-up. De server van Evenday ontvangt ze nooit. Een geïmporteerd bestand wordt op de telefoon gelezen en een export gaat alleen waar jij die heen stuurt.',
 		},
 		backup: {
 			title: 'Back-up',

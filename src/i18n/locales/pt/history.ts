@@ -57,10 +57,6 @@ export const historyMessages: Translation<typeof english> = {
 	categoriesHint:
 		'Inclui lançamentos de carteiras, parcelados e só de histórico, que não contam como gasto diário.',
 	noEntries: 'Nenhum lançamento neste mês',
-	effect: {
-		today: 'A verba de hoje passa a {{amount}}',
-		tomorrow: 'A partir de amanhã: {{amount}} por dia',
-	},
 	close: {
 		title: 'Fechar o mês',
 		done: '{{month}} foi fechado.',
@@ -100,4 +96,5 @@ export const historyMessages: Translation<typeof english> = {
 		closeFirst_other:
 			'Feche primeiro os {{count}} meses que terminaram, para as sobras não contarem duas vezes.',
 	},
+	unknown: 'A apurar',
 };

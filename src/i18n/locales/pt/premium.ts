@@ -46,11 +46,9 @@ export const premiumMessages: Translation<typeof english> = {
 			detail: 'Na tela de início e na de bloqueio',
 		},
 	},
-	alwaysFree: 'O valor de hoje, o cofre, as carteiras e o backup são sempre grátis.',
 	purchase: 'Comprar o Premium',
 	restore: 'Restaurar compra',
 	status: {
-		idle: 'A loja mostra o preço antes de você pagar.',
 		waiting: 'Aguardando a loja…',
 		cancelled: 'Compra cancelada. Nada foi cobrado.',
 		unconfirmed:
@@ -60,4 +58,6 @@ export const premiumMessages: Translation<typeof english> = {
 	},
 	storeFailed: 'A loja não conseguiu concluir. Verifique a conexão e tente de novo.',
 	unavailable: 'As compras não estão disponíveis nesta versão do Evenday.',
+	footnote:
+		'A loja mostra o preço antes de você pagar. A verba de hoje, o cofre, as carteiras e o backup são sempre grátis.',
 };

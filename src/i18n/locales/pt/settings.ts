@@ -42,7 +42,7 @@ export const settingsMessages: Translation<typeof english> = {
 		summary: 'O Evenday não tem conta, anúncios nem análise de uso.',
 		device: {
 			title: 'Seus registros',
-			body: 'Seus lançamentos, orçamento, cofre e ativos ficam neste celular. O servidor do Evenday nunca os recebe. Um arquivo importado é lido no celular, e uma exportação vai só para onde você a enviar.',
+			body: 'Seus lançamentos, orçamento, cofre e ativos ficam neste celular, e o iPhone os inclui no próprio backup. O servidor do Evenday nunca os recebe. Um arquivo importado é lido no celular, e uma exportação vai só para onde você a enviar.',
 		},
 		backup: {
 			title: 'Backup',
