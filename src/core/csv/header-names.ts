@@ -52,7 +52,7 @@ const NAME_RULES: Record<ColumnRole, NameRule> = {
 	note: {
 		patterns: [
 			/^(payee|merchant( name)?|title|name|partner name|counter ?party|naam( omschrijving| tegenpartij)?|estabelecimento|titulo|titel|titre|beneficiaire|beneficiario|esercente)$|empfae?nger|begue?nstigter|auftraggeber/,
-			/^(transaction )?(description|details|narrative|beschreibung|descricao|historico|lancamento|libelle|descrizione|omschrijving)/,
+			/^(transaction )?(description|details|narrative|beschreibung|descricao|historico|lancamento|libelle|label$|descrizione|omschrijving)/,
 		],
 		exclusion: /iban|\bbic\b|konto/,
 	},

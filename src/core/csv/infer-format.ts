@@ -71,6 +71,10 @@ function inferDecimalMark({ counts, ambiguousRow }: Evidence<DecimalMark>): Infe
 function inferSign(evidence: SignEvidence): Inference<Direction> {
 	const { unmarked, positiveRow } = evidence;
 	const positiveCount = countPositives(unmarked);
+	// Rows that are marked as spending show the sign of spending for the unmarked rows too.
+	if (unmarked.negative > 0 && countPositives(evidence.out) > evidence.out.negative) {
+		return { value: 'out' };
+	}
 	// Most rows of a statement are spending, so a majority of negatives shows the convention.
 	if (unmarked.negative + evidence.out.negative >= positiveCount) return { value: 'in' };
 	if (unmarked.negative > 0) {

@@ -130,10 +130,11 @@ export function proposeColumns(table: CsvTable): ColumnMapping {
 		proposeAmountsByName(listUnassigned()) ??
 		proposeAmountsByContent(table, listNumericIndexes());
 	Object.assign(mapping, isExpenseOnlyLayout(table.header) ? { debit: amounts.amount } : amounts);
-	for (const role of ['category', 'status', 'note', 'memo'] as const) {
+	mapping.category = listNamedColumns(listUnassigned(), 'category')[0]?.index;
+	mapping.direction = findDirectionColumn(listUnassigned())?.index;
+	for (const role of ['status', 'note', 'memo'] as const) {
 		mapping[role] = listNamedColumns(listUnassigned(), role)[0]?.index;
 	}
-	mapping.direction = findDirectionColumn(listUnassigned())?.index;
 	mapping.currency = findCurrencyColumn(listUnassigned())?.index;
 	mapping.time = listNamedColumns(listUnassigned(), 'time').find(({ cells }) =>
 		cells.every(parseTimeCell)

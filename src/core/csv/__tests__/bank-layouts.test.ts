@@ -73,6 +73,10 @@ describe('bank layouts', () => {
 			'a space before quoted cells',
 			'Date, Note, Amount\n2027-06-12, "Cafe, bar", -3.20\n2027-06-13, Pay, 900.00',
 		],
+		[
+			'positive purchases beside a negative row of another type',
+			'Date,Merchant,Type,Amount\n2027-06-12,Cafe,Purchase,3.20\n2027-06-13,Bank,,-900.00',
+		],
 	])('reads %s', async (_layout, text) => {
 		const statement = await readCsv(text);
 		expect(listSignedAmounts(statement)).toEqual([-320, 90_000]);

@@ -34,7 +34,7 @@ export const importMessages: Translation<typeof english> = {
 		encodingUnsupported:
 			'Diese Datei enthält keinen lesbaren Text. Speichere sie als CSV (UTF-8).',
 		quoteUnclosed:
-			'In Zeile {{row}} wird ein Anführungszeichen nicht geschlossen. Korrigiere sie oder exportiere die Datei neu.',
+			'Das ist keine gültige CSV-Datei: In Zeile {{row}} bleibt ein Anführungszeichen offen. Exportiere sie neu als CSV.',
 		noRows: 'Diese Datei enthält keine Buchungen. Wähle eine andere.',
 		noTable:
 			'Keine Tabelle mit Datum und Betrag gefunden. Wähle einen CSV-Export, keine PDF- oder Excel-Datei.',

@@ -27,7 +27,7 @@ export const importMessages = {
 		rowTooLong: 'Row {{row}} is too long to be a transaction. Check that this is a CSV file.',
 		encodingUnsupported: 'This file isn’t readable text. Save it as CSV (UTF-8) and try again.',
 		quoteUnclosed:
-			'A quotation mark in row {{row}} is never closed. Fix that row or export the file again.',
+			'This isn’t a valid CSV file: a quotation mark in row {{row}} is never closed. Export it again as CSV.',
 		noRows: 'This file has no transactions. Choose another one.',
 		noTable:
 			'No table of dates and amounts was found. Choose a CSV export, not a PDF or an Excel file.',

@@ -32,7 +32,7 @@ export const importMessages: Translation<typeof english> = {
 		encodingUnsupported:
 			'Ce fichier n’est pas un texte lisible. Enregistrez-le en CSV (UTF-8) et réessayez.',
 		quoteUnclosed:
-			'Un guillemet n’est pas refermé à la ligne {{row}}. Corrigez-la ou exportez à nouveau le fichier.',
+			'Ce fichier CSV n’est pas valide : un guillemet reste ouvert à la ligne {{row}}. Exportez-le à nouveau en CSV.',
 		noRows: 'Ce fichier ne contient aucune opération. Choisissez-en un autre.',
 		noTable:
 			'Aucun tableau de dates et de montants n’a été trouvé. Choisissez un export CSV, pas un fichier PDF ou Excel.',

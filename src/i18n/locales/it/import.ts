@@ -32,7 +32,7 @@ export const importMessages: Translation<typeof english> = {
 		encodingUnsupported:
 			'Questo file non è un testo leggibile. Salvalo come CSV (UTF-8) e riprova.',
 		quoteUnclosed:
-			'Nella riga {{row}} ci sono virgolette non chiuse. Correggila o esporta di nuovo il file.',
+			'Non è un file CSV valido: nella riga {{row}} ci sono virgolette non chiuse. Esportalo di nuovo come CSV.',
 		noRows: 'Questo file non contiene movimenti. Scegline un altro.',
 		noTable:
 			'Nessuna tabella con date e importi trovata. Scegli un file CSV, non un PDF o un file Excel.',

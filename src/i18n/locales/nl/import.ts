@@ -34,7 +34,7 @@ export const importMessages: Translation<typeof english> = {
 		encodingUnsupported:
 			'Dit bestand is geen leesbare tekst. Sla het op als CSV (UTF-8) en probeer het opnieuw.',
 		quoteUnclosed:
-			'In rij {{row}} wordt een aanhalingsteken niet gesloten. Herstel de rij of exporteer het bestand opnieuw.',
+			'Dit is geen geldig CSV-bestand: in rij {{row}} blijft een aanhalingsteken open. Exporteer het opnieuw als CSV.',
 		noRows: 'Dit bestand bevat geen transacties. Kies een ander bestand.',
 		noTable:
 			'Geen tabel met datums en bedragen gevonden. Kies een CSV-export, geen pdf of Excel-bestand.',

@@ -32,7 +32,7 @@ export const importMessages: Translation<typeof english> = {
 		encodingUnsupported:
 			'Este arquivo não é um texto legível. Salve-o como CSV (UTF-8) e tente de novo.',
 		quoteUnclosed:
-			'Há aspas não fechadas na linha {{row}}. Corrija a linha ou exporte o arquivo de novo.',
+			'Este não é um CSV válido: há aspas não fechadas na linha {{row}}. Exporte de novo como CSV.',
 		noRows: 'Este arquivo não tem transações. Escolha outro.',
 		noTable:
 			'Nenhuma tabela com datas e valores foi encontrada. Escolha um CSV, não um PDF ou arquivo do Excel.',
