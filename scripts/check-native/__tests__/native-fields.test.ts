@@ -67,8 +67,8 @@ describe('Swift', () => {
 	});
 
 	it('finds morning notifications by the identifier that the app gives them', () => {
-		const [source] = readSources('/MorningNotifications.swift');
-		const [, prefix] = source.match(/identifierPrefix = "(.*)"/);
+		const [source] = readSources('/PendingNotifications.swift');
+		const [, prefix] = source.match(/morningPrefix = "(.*)"/);
 
 		expect(getMorningNotificationId('2027-06-02')).toBe(`${prefix}2027-06-02`);
 	});
