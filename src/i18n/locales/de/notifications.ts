@@ -16,7 +16,7 @@ export const notificationsMessages: Translation<typeof english> = {
 		hint: 'Was du ausgeben kannst, täglich um {{time}}',
 	},
 	weekly: {
-		name: 'Wochenbilanz',
+		name: 'Bilanz der Woche',
 		hint: 'Tage im und über Budget und deine Reichweite, montags um {{time}}',
 		title: 'Deine Woche: {{range}}',
 		allUnder_one: '{{count}} Tag im Budget, keiner darüber.',
@@ -27,7 +27,7 @@ export const notificationsMessages: Translation<typeof english> = {
 		mixed_other: '{{count}} Tage im Budget, {{overDayCount}} darüber.',
 	},
 	over: {
-		name: 'Budgetwarnung',
+		name: 'Budget-Warnung',
 		hint: 'Wenn du dein Tagesbudget überziehst, höchstens einmal am Tag',
 		title: '{{amount}} über dem Tagesbudget',
 		short: 'Diesen Monat fehlen {{amount}}.',

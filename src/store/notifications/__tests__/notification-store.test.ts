@@ -41,7 +41,7 @@ it('schedules nothing by default', () => {
 it('names the channels in a new language', () => {
 	app.preferences.setState({ language: 'de' });
 
-	expect(center.channelNames.weekly).toBe('Wochenbilanz');
+	expect(center.channelNames.weekly).toBe('Bilanz der Woche');
 });
 
 describe('with mornings and the weekly summary enabled', () => {
