@@ -55,6 +55,17 @@ test('the morning notification has the figure that Daily then shows', async ({ p
 	await expectFigure(page, '€71.03');
 });
 
+test('an entry made while the app is closed corrects the next morning', async ({ page }) => {
+	await enableNotification(page, 'Morning figure');
+	await expect(getButton(page, /^Scheduled 14/)).toBeVisible();
+	await page.getByRole('switch', { name: 'Tell the app about new entries' }).click();
+	await getButton(page, 'Entry now').click();
+
+	await getButton(page, /^Scheduled/).click();
+
+	await expect(page.getByTestId('dev-scheduled').first()).toContainText('€71.03 left today.');
+});
+
 test.describe('with the permission denied', () => {
 	const getSettingsLink = (page: Page) => getButton(page, /^Open system settings/);
 

@@ -2,12 +2,16 @@
 import { persist } from 'zustand/middleware';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { parseInboxEntry } from '@/core/outlook/inbox-entry';
 import type { Clock } from '@/services/clock/clock';
 import type {
 	NotificationPermission,
 	NotificationService,
 	ScheduledNotification,
 } from '@/services/notifications/notification-service';
+
+import { sharedStorage } from './browser-surface-service';
+import { correctPendingNotifications } from './correct-pending-notifications';
 
 const MAX_DELIVERED_COUNT = 30;
 
@@ -63,6 +67,13 @@ export function createBrowserNotificationService(clock: Clock): BrowserNotificat
 		store.setState({ permission });
 		document.dispatchEvent(new Event('visibilitychange'));
 	}
+
+	sharedStorage.subscribe(({ outlook, inbox }, previous) => {
+		if (!outlook || inbox.length <= previous.inbox.length) return;
+		const entries = inbox.flatMap(({ json }) => parseInboxEntry(json) ?? []);
+		const pending = correctPendingNotifications(store.getState().pending, outlook, entries);
+		store.setState({ pending });
+	});
 
 	return {
 		store,
