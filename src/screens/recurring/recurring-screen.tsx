@@ -10,10 +10,10 @@ import { Footnote } from '@/components/ui/footnote';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
-import type { Currency } from '@/core/money';
 import { FREE_LIMITS } from '@/core/premium';
 import type { RecurringItem } from '@/core/records/budget';
 import type { Head } from '@/core/records/head';
+import { findAmountWithoutRate } from '@/core/recurring/item-amount';
 import { getRecurringOverview, groupRecurringItems } from '@/core/recurring/overview';
 import { useAllowances } from '@/hooks/use-allowances';
 import { useHead, useLedgerQuery } from '@/hooks/use-ledger';
@@ -25,11 +25,12 @@ function openNewItem(kind: RecurringItem['kind']): void {
 	router.navigate({ pathname: '/recurring-item', params: { kind } });
 }
 
-function PeriodTotals({ currency }: { currency: Currency }): ReactElement {
+function PeriodTotals({ head }: { head: Head }): ReactElement {
 	const { t, formatMoney, formatDayRange } = useI18n();
 	const query = useLedgerQuery(getRecurringOverview);
 	if (!query.data) return <QueryFallback query={query} />;
 	const { period, lines, total } = query.data;
+	const currency = head.settings.mainCurrency;
 	return (
 		<>
 			<Band label={t('recurring.thisMonth')} value={formatDayRange(period)} />
@@ -45,6 +46,7 @@ function PeriodTotals({ currency }: { currency: Currency }): ReactElement {
 				variant="total"
 				testID="recurring-total"
 				title={t('recurring.total')}
+				subtitle={findAmountWithoutRate(head) && t('recurring.totalIncomplete')}
 				value={formatMoney(total, currency)}
 			/>
 		</>
@@ -90,7 +92,7 @@ export function RecurringScreen(): ReactElement {
 				/>
 			) : (
 				<>
-					<PeriodTotals currency={head.settings.mainCurrency} />
+					<PeriodTotals head={head} />
 					<ItemSection
 						label={t('breakdown.parts.recurringIncome')}
 						items={income}

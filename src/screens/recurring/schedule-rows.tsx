@@ -1,5 +1,6 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { ChoiceList } from '@/components/forms/choice-list';
 import { DateRow } from '@/components/forms/date-row';
@@ -92,7 +93,9 @@ export function ScheduleRows({ head, form, isNew }: ScheduleRowsProps): ReactEle
 				/>
 			)}
 			{schedule.frequency === 'monthly' && schedule.dayOfMonth > SHORTEST_MONTH_LENGTH && (
-				<Footnote>{t('recurring.shortMonths')}</Footnote>
+				<View className="border-b border-rule">
+					<Footnote>{t('recurring.shortMonths')}</Footnote>
+				</View>
 			)}
 			{isNew && hasPassedDueDay(head, schedule) && (
 				<StartQuestion

@@ -66,4 +66,5 @@ export const recurringMessages: Translation<typeof english> = {
 		'Änderungen gelten für Termine ab morgen. Frühere Einträge bearbeitest du unter „Ausgaben“.',
 	saved: '„{{name}}“ gespeichert',
 	deleted: '„{{name}}“ gelöscht',
+	totalIncomplete: 'Ohne Posten, denen der Kurs fehlt',
 };

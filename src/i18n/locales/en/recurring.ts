@@ -60,4 +60,5 @@ export const recurringMessages = {
 	editHint: 'Changes apply to dates after today. Past entries can be edited under Expenses.',
 	saved: 'Saved “{{name}}”',
 	deleted: 'Deleted “{{name}}”',
+	totalIncomplete: 'Leaves out what still needs a rate',
 } as const;

@@ -66,4 +66,5 @@ export const recurringMessages: Translation<typeof english> = {
 		'Les modifications s’appliquent dès demain. Les opérations passées se modifient dans Dépenses.',
 	saved: 'Élément « {{name}} » enregistré',
 	deleted: 'Élément « {{name}} » supprimé',
+	totalIncomplete: 'Hors éléments en attente d’un taux',
 };

@@ -64,4 +64,5 @@ export const recurringMessages: Translation<typeof english> = {
 	editHint: 'Le modifiche valgono da domani. Le voci passate si modificano in Spese.',
 	saved: 'Voce “{{name}}” salvata',
 	deleted: 'Voce “{{name}}” eliminata',
+	totalIncomplete: 'Escluse le voci senza cambio',
 };

@@ -65,4 +65,5 @@ export const recurringMessages: Translation<typeof english> = {
 	editHint: 'Wijzigingen gelden vanaf morgen. Eerdere boekingen bewerk je bij Uitgaven.',
 	saved: '‘{{name}}’ opgeslagen',
 	deleted: '‘{{name}}’ verwijderd',
+	totalIncomplete: 'Exclusief posten zonder koers',
 };

@@ -65,4 +65,5 @@ export const recurringMessages: Translation<typeof english> = {
 		'As alterações valem para datas depois de hoje. Edite os lançamentos passados em Despesas.',
 	saved: 'Item “{{name}}” salvo',
 	deleted: 'Item “{{name}}” excluído',
+	totalIncomplete: 'Sem o que ainda aguarda câmbio',
 };
