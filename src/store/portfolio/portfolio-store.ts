@@ -3,12 +3,13 @@ import type { Portfolio } from '@/core/records/holdings';
 
 import type { AppCore, Feature } from '../app-core';
 import { reportBackgroundError } from '../background-error';
+import { createDeferredTask } from '../deferred-task';
 import { subscribeToChanges } from '../ledger/subscribe-to-changes';
 import { refreshRatesInUse } from '../rate-effects';
 import { createPriceStore, type PriceStore } from './price-store';
 
 /** Long enough for the screen to show a change before its snapshots are computed. */
-const DEBOUNCE_MS = 400;
+const UPDATE_DELAY_MS = 400;
 
 export type PortfolioStore = Feature & { prices: PriceStore };
 
@@ -16,7 +17,6 @@ export type PortfolioStore = Feature & { prices: PriceStore };
 export function createPortfolioStore(app: AppCore): PortfolioStore {
 	const { ledger, rates, entitlement } = app;
 	const prices = createPriceStore(app);
-	let debounceTimer: ReturnType<typeof setTimeout> | undefined;
 	let refreshedPortfolio: Portfolio | undefined;
 
 	const getPortfolio = (): Portfolio | undefined => ledger.getState().ledger?.head.portfolio;
@@ -34,19 +34,15 @@ export function createPortfolioStore(app: AppCore): PortfolioStore {
 		await saveSnapshots();
 	}
 
-	/** Only a change to the portfolio may cause a request; any change may move a holding's value. */
-	function scheduleUpdate(): void {
-		clearTimeout(debounceTimer);
-		debounceTimer = setTimeout(() => {
-			const update = getPortfolio() === refreshedPortfolio ? saveSnapshots() : refresh();
-			update.catch(reportBackgroundError);
-		}, DEBOUNCE_MS);
-	}
+	// Any change may move a holding's value, but only a change to the portfolio may cause a request.
+	const updateTask = createDeferredTask(app.services.lifecycle, UPDATE_DELAY_MS, () =>
+		getPortfolio() === refreshedPortfolio ? saveSnapshots() : refresh()
+	);
 
 	async function start(): Promise<void> {
 		await prices.hydrate();
-		subscribeToChanges(ledger, scheduleUpdate);
-		rates.subscribe(scheduleUpdate);
+		subscribeToChanges(ledger, updateTask.scheduleRun);
+		rates.subscribe(updateTask.scheduleRun);
 		entitlement.subscribe(() => void prices.refreshPrices().catch(reportBackgroundError));
 		// The statuses name the user's symbols, so they are erased with the records.
 		ledger.subscribe(({ status }) => {
