@@ -12,7 +12,7 @@ const COLUMN_WIDTH = 3;
 export type ChartPoint = { day: Day; amount: Minor };
 export type Position = { x: number; y: number };
 
-/** Scales `points`, oldest first, to the chart. A constant series runs through the middle. */
+/** Scales `points`, oldest first, to the chart. A constant series is centered unless it is zero. */
 export function getPositions(points: readonly ChartPoint[], width: number): Position[] {
 	const [first, last] = [points[0], points.at(-1)];
 	if (!first || !last || width === 0) return [];
@@ -21,10 +21,13 @@ export function getPositions(points: readonly ChartPoint[], width: number): Posi
 	const minAmount = points.reduce((min, { amount }) => Math.min(min, amount), Infinity);
 	const maxAmount = points.reduce((max, { amount }) => Math.max(max, amount), -Infinity);
 	const plotHeight = AREA_CHART_HEIGHT - TOP_INSET - BOTTOM_INSET;
+	const constantYRatio = maxAmount === 0 ? 1 : 0.5;
 	return points.map(({ day, amount }) => {
 		const xRatio = durationMs === 0 ? 1 : (Date.parse(day) - startMs) / durationMs;
 		const yRatio =
-			maxAmount === minAmount ? 0.5 : (maxAmount - amount) / (maxAmount - minAmount);
+			maxAmount === minAmount
+				? constantYRatio
+				: (maxAmount - amount) / (maxAmount - minAmount);
 		return { x: xRatio * width, y: TOP_INSET + yRatio * plotHeight };
 	});
 }

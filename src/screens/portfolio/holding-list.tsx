@@ -16,6 +16,8 @@ import { useI18n, type Localizer } from '@/i18n/use-i18n';
 
 import { HoldingRow } from './holding-row';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 type HoldingListProps = { head: Head; overview: PortfolioOverview };
 
 function listFootnotes(
@@ -27,7 +29,7 @@ function listFootnotes(
 	const footnotes = listPriceSources(assets, statuses).map(({ name, asOf, isStale }): string =>
 		t(isStale ? 'portfolio.source.stale' : 'portfolio.source.updated', {
 			source: name,
-			time: formatTimestamp(asOf, head.currentDay),
+			time: formatTimestamp(asOf, head.currentDay).replaceAll(' ', NO_BREAK_SPACE),
 		})
 	);
 	if (overview.holdings.some(({ valueMain }) => valueMain === undefined)) {
