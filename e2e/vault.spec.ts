@@ -40,7 +40,7 @@ test('check 5: a deposit of 100 at 1.1 adds 110 to a dollar vault, whatever the 
 
 	await openMovementSheet(page, 'deposit', '100');
 	await expect(
-		page.getByText('= US$110.00 · From tomorrow: €68.96 a day instead of €72.41.')
+		page.getByText('= US$110.00 From tomorrow: €68.96 a day instead of €72.41.')
 	).toBeVisible();
 	await submitSheet(page, 'vault-save');
 	await expect(page.getByTestId('vault-balance')).toHaveText('US$110.00');

@@ -1,29 +1,33 @@
-import { addDays, type Day } from '../calendar';
-import { sortByDayDescending } from '../ledger/record-order';
+import { addDays, countDaysBetween, getEarlierDay, getLaterDay, type Day } from '../calendar';
 import { sumAmounts, type Minor } from '../money';
 import type { Vault } from '../records/holdings';
 import { getSignedVaultAmount } from './movements';
 
-export type BalancePoint = { day: Day; amount: Minor };
+const MAX_INTERVAL_COUNT = 20;
+
+type BalancePoint = { day: Day; amount: Minor };
 
 /**
- * Returns the balance after each day with a movement and after today, oldest first. The series
- * starts one day earlier, at the first day's existing savings, so that a first deposit is a rise.
+ * Samples the balance on evenly spaced days through today, oldest first. The series starts the
+ * day before the first movement; existing savings entered on the first day count from the start.
  */
-export function listBalancePoints(vault: Vault, today: Day): BalancePoint[] {
-	const movements = sortByDayDescending(vault.movements).reverse();
-	const firstDay = movements[0]?.day;
-	if (firstDay === undefined) return [];
+export function listBalancePoints({ movements }: Vault, today: Day): BalancePoint[] {
+	if (movements.length === 0) return [];
+	const days = movements.map(({ day }) => day);
+	const firstMovementDay = days.reduce(getEarlierDay);
+	const startDay = addDays(firstMovementDay, -1);
+	const dayCount = countDaysBetween(startDay, days.reduce(getLaterDay, today));
+	const intervalCount = Math.min(dayCount, MAX_INTERVAL_COUNT);
 
-	const openings = movements.filter(({ type, day }) => type === 'opening' && day === firstDay);
-	const balanceByDay = new Map([
-		[addDays(firstDay, -1), sumAmounts(openings, getSignedVaultAmount)],
-	]);
-	let balance = 0;
-	for (const movement of movements) {
-		balance += getSignedVaultAmount(movement);
-		balanceByDay.set(movement.day, balance);
+	function getBalanceOn(sampleDay: Day): Minor {
+		const counted = movements.filter(
+			({ type, day }) => day <= sampleDay || (type === 'opening' && day === firstMovementDay)
+		);
+		return sumAmounts(counted, getSignedVaultAmount);
 	}
-	if (movements.every(({ day }) => day < today)) balanceByDay.set(today, balance);
-	return [...balanceByDay].map(([day, amount]) => ({ day, amount }));
+
+	return Array.from({ length: intervalCount + 1 }, (_, index) => {
+		const day = addDays(startDay, Math.round((dayCount * index) / intervalCount));
+		return { day, amount: getBalanceOn(day) };
+	});
 }

@@ -49,11 +49,11 @@ export function MovementForm(options: MovementFormOptions): ReactElement {
 	const isForeign = vaultCurrency !== mainCurrency;
 
 	const preview = useMovementPreview(form, typedCurrency);
-	const effectText = useBudgetEffectText(preview) ?? t(`vault.hints.${type}`);
-	const hint =
-		preview && isForeign
-			? `${getConversionText(preview.ledger.head, id, localizer)} · ${effectText}`
-			: effectText;
+	const effectText = useBudgetEffectText(preview);
+	const hintLines = [
+		preview && isForeign && getConversionText(preview.ledger.head, id, localizer),
+		effectText ?? (!stored && t(`vault.hints.${type}`)),
+	];
 
 	const deleteButton = stored && (
 		<IconButton
@@ -84,7 +84,7 @@ export function MovementForm(options: MovementFormOptions): ReactElement {
 				size="large"
 				testID="vault-amount"
 				label={t('common.amount')}
-				hint={hint}
+				hint={hintLines.filter(Boolean).join('\n')}
 				currency={typedCurrency}
 				onSubmitEditing={form.submit}
 			/>

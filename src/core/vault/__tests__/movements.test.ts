@@ -103,12 +103,21 @@ describe('listBalancePoints', () => {
 	test("runs from the existing savings through each day's balance to today", () => {
 		moveVaultMoney(scenario, 500_00, { type: 'opening' });
 		moveVaultMoney(scenario, 100_00);
-		moveVaultMoney(scenario.openOn('2027-06-05'), 50_00, { type: 'withdraw' });
-		expect(listBalancePoints(scenario.head.vault, '2027-06-09')).toEqual([
+		moveVaultMoney(scenario.openOn('2027-06-02'), 50_00, { type: 'withdraw' });
+		expect(listBalancePoints(scenario.head.vault, '2027-06-03')).toEqual([
 			{ day: '2027-05-31', amount: 500_00 },
 			{ day: '2027-06-01', amount: 600_00 },
-			{ day: '2027-06-05', amount: 550_00 },
-			{ day: '2027-06-09', amount: 550_00 },
+			{ day: '2027-06-02', amount: 550_00 },
+			{ day: '2027-06-03', amount: 550_00 },
 		]);
+	});
+
+	test('stays flat until a deposit that follows months without a movement', () => {
+		moveVaultMoney(scenario, 500_00, { type: 'opening' });
+		moveVaultMoney(scenario.openOn('2027-12-01'), 100_00);
+		const amounts = listBalancePoints(scenario.head.vault, scenario.today).map(
+			({ amount }) => amount
+		);
+		expect(amounts).toEqual([...Array.from({ length: 20 }, () => 500_00), 600_00]);
 	});
 });
