@@ -5,7 +5,7 @@
 import { isDayClosed } from '../budget/periods';
 import { getWalletMovementPoolEffect } from '../budget/pool';
 import { offsetReplacedRecord } from '../budget/stated-balance';
-import { getMonthOfDay } from '../calendar';
+import { getMonthOfDay, isValidDay } from '../calendar';
 import { getById, removeById, upsertById } from '../ledger/collections';
 import { getMonthRecords, updateMonth, type ChangeContext, type Ledger } from '../ledger/ledger';
 import { deriveRate, type DecimalString, type Minor } from '../money';
@@ -30,6 +30,8 @@ export function findWalletMovement(
 	ledger: Ledger,
 	key: WalletMovementKey
 ): WalletMovement | undefined {
+	// `key` may come from a link.
+	if (!isValidDay(key.day)) return undefined;
 	const { walletMovements } = getMonthRecords(ledger, getMonthOfDay(key.day));
 	return walletMovements.find(({ id }) => id === key.id);
 }

@@ -1,11 +1,12 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Trash from 'lucide-react-native/icons/trash';
 import WalletIcon from 'lucide-react-native/icons/wallet';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AmountField } from '@/components/forms/amount-field';
 import { FormFooter } from '@/components/forms/form-footer';
+import type { InputHandle } from '@/components/forms/input';
 import { NoteRow } from '@/components/forms/note-row';
 import { RateField } from '@/components/forms/rate-field';
 import { SelectRow } from '@/components/forms/select-row';
@@ -28,6 +29,7 @@ export function MovementForm(options: MovementFormOptions): ReactElement {
 	const { t, formatMoney, formatAmountInput } = localizer;
 	const form = useMovementForm(options);
 	const { preview, previewMovement, hasSentField } = form;
+	const amountRef = useRef<InputHandle>(null);
 	const effectText = useBudgetEffectText(preview);
 	const { currency } = wallet;
 	const { mainCurrency } = head.settings;
@@ -73,10 +75,12 @@ export function MovementForm(options: MovementFormOptions): ReactElement {
 					testID="wallet-sent"
 					label={t('wallets.sent')}
 					currency={mainCurrency}
+					onSubmitEditing={() => amountRef.current?.focus()}
 				/>
 			)}
 			<AmountField
 				{...form.getFieldProps('amount')}
+				ref={amountRef}
 				autoFocus={!stored && !hasSentField}
 				size={hasSentField ? 'regular' : 'large'}
 				testID="wallet-amount"

@@ -4,7 +4,7 @@ import { correctBalance } from '../../budget/stated-balance';
 import type { WalletMovement } from '../../records/month';
 import { deleteTransaction } from '../../transactions/replace';
 import { getWalletBalance, getWalletRate } from '../balance';
-import { deleteWalletMovement, restoreWalletMovement } from '../movements';
+import { deleteWalletMovement, findWalletMovement, restoreWalletMovement } from '../movements';
 
 let scenario: Scenario;
 
@@ -159,4 +159,9 @@ describe('editing and deleting', () => {
 			})
 		).toThrow('periodClosed');
 	});
+});
+
+test('a key with a malformed day finds no movement', () => {
+	const { id } = fundWallet();
+	expect(findWalletMovement(scenario.ledger, { id, day: 'valueOf' })).toBeUndefined();
 });
