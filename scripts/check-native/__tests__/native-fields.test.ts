@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { getWeeklyNotificationId } from '@/core/notifications/weekly-summary';
 import { inboxEntrySchema } from '@/core/outlook/inbox-entry';
 import { getMorningNotificationId } from '@/core/outlook/morning';
 import { OUTLOOK_VERSION, outlookSchema } from '@/core/outlook/outlook';
@@ -66,11 +67,14 @@ describe('Swift', () => {
 		);
 	});
 
-	it('finds morning notifications by the identifier that the app gives them', () => {
+	it.each([
+		['morning', getMorningNotificationId],
+		['weekly', getWeeklyNotificationId],
+	])('finds %s notifications by the identifier that the app gives them', (kind, getId) => {
 		const [source] = readSources('/PendingNotifications.swift');
-		const [, prefix] = source.match(/morningPrefix = "(.*)"/);
+		const [, prefix] = source.match(`${kind}Prefix = "(.*)"`);
 
-		expect(getMorningNotificationId('2027-06-02')).toBe(`${prefix}2027-06-02`);
+		expect(getId('2027-06-02')).toBe(`${prefix}2027-06-02`);
 	});
 });
 

@@ -1,12 +1,11 @@
 /** Keeps the published outlook in step with the saved ledger, the language and the entitlement. */
-import { Mutex } from 'async-mutex';
-
 import type { Ledger } from '@/core/ledger/ledger';
 import { buildOutlook } from '@/core/outlook/build-outlook';
 import type { Outlook } from '@/core/outlook/outlook';
 
 import type { AppCore, Feature } from '../app-core';
 import { reportBackgroundError } from '../background-error';
+import { createDeferredTask } from '../deferred-task';
 import { getOutlookText } from './outlook-text';
 
 /** Keeps the work out of the Log sheet's closing animation, and merges a burst of changes. */
@@ -14,8 +13,7 @@ const PUBLISH_DELAY_MS = 400;
 
 export function createSurfaceEffects(app: AppCore): Feature {
 	const { surfaces, lifecycle } = app.services;
-	const mutex = new Mutex();
-	let timer: ReturnType<typeof setTimeout> | undefined;
+	const publishTask = createDeferredTask(lifecycle, PUBLISH_DELAY_MS, publishLedgerState);
 	let publishedJson: string | undefined;
 
 	function buildCurrentOutlook(ledger: Ledger): Outlook | undefined {
@@ -39,19 +37,6 @@ export function createSurfaceEffects(app: AppCore): Feature {
 		await publishIfChanged(await app.ledger.readLedger(buildCurrentOutlook));
 	}
 
-	function publishNow(): Promise<void> {
-		clearTimeout(timer);
-		timer = undefined;
-		return mutex.runExclusive(publishLedgerState).catch(reportBackgroundError);
-	}
-
-	function schedulePublish(): void {
-		// In the background the system may suspend the app before a timer fires.
-		if (lifecycle.isForeground())
-			timer ??= setTimeout(() => void publishNow(), PUBLISH_DELAY_MS);
-		else void publishNow();
-	}
-
 	return {
 		async start() {
 			app.ledger.subscribe(({ status, savedLedger }, previous) => {
@@ -59,16 +44,13 @@ export function createSurfaceEffects(app: AppCore): Feature {
 					status !== previous.status ||
 					savedLedger?.head !== previous.savedLedger?.head
 				) {
-					schedulePublish();
+					publishTask.scheduleRun();
 				}
 			});
-			app.entitlement.subscribe(schedulePublish);
-			app.i18n.on('languageChanged', schedulePublish);
-			lifecycle.onChange((isForeground) => {
-				if (!isForeground && timer) void publishNow();
-			});
+			app.entitlement.subscribe(publishTask.scheduleRun);
+			app.i18n.on('languageChanged', publishTask.scheduleRun);
 			surfaces.onInboxEntry(() => void app.ledger.catchUp().catch(reportBackgroundError));
 		},
-		refresh: publishNow,
+		refresh: publishTask.runNow,
 	};
 }
