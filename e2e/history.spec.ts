@@ -170,6 +170,34 @@ test.describe('Close Month', () => {
 	});
 });
 
+test.describe('Close Month with a vault in dollars', () => {
+	test.beforeEach(async ({ page, market }) => {
+		await market.setRate('USD', 1.1);
+		await setUpBudget(page);
+		await page.goto('/vault-goal');
+		await page.getByRole('dialog').getByRole('button', { name: 'Vault currency' }).click();
+		await getChoice(page, 'USD').click();
+		await page.getByTestId('goal-save').click();
+		await completeJune(page, '1500');
+		await getButton(page, /^Close June/).click();
+	});
+
+	test('the leftover is converted at the market rate', async ({ page }) => {
+		await expect(getChoice(page, 'Move to the vault')).toContainText('to US$660.00');
+		await confirmClose(page);
+
+		await page.getByRole('tab', { name: 'Vault' }).click();
+		await expect(page.getByTestId('vault-balance')).toHaveText('US$660.00');
+	});
+
+	test('a zero rate is refused', async ({ page }) => {
+		await page.getByTestId('rate-input').fill('0');
+		await page.getByTestId('close-confirm').click();
+
+		await expect(page.getByRole('alert')).toHaveText('This must be more than zero.');
+	});
+});
+
 test.describe('Correct my balance', () => {
 	test.beforeEach(({ page }) => setUpBudget(page));
 
