@@ -127,7 +127,7 @@ export function MonthCalendar({
 
 	return (
 		<>
-			<Band label={localizer.t('history.eachDay')} />
+			<Band label={localizer.t('history.eachDay')} value={localizer.formatDayRange(period)} />
 			<View className="border-b border-rule px-1 pb-3 min-[360px]:px-4">
 				<View aria-hidden className="flex-row py-2">
 					{weeks[0]?.map((day) => (

@@ -48,6 +48,7 @@ export function PurchaseFooter({ purchases, onUnlocked }: PurchaseFooterProps): 
 			/>
 			<Button
 				variant="plain"
+				size="key"
 				label={t('premium.restore')}
 				disabled={isRunning}
 				onPress={() => sendRequest(restorePremium)}
