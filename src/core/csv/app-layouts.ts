@@ -41,18 +41,27 @@ export function joinSplitCategories(table: CsvTable): CsvTable {
 	return { ...table, rows };
 }
 
+function findSectionTitle(rows: readonly CsvRow[], title: string): number {
+	return rows.findIndex(
+		({ cells }) => cells[0]?.startsWith('#') && cells[0].toUpperCase() === title
+	);
+}
+
 /** True for a file of several tables whose transactions refer to a table of entities. */
 export function isSectionedLayout(rows: readonly CsvRow[]): boolean {
-	return rows.some((row) => row.cells[0] === '# ENTITIES');
+	return findSectionTitle(rows, '# ENTITIES') !== -1;
 }
 
 function getSection(rows: readonly CsvRow[], title: string): CsvTable {
-	const titleIndex = rows.findIndex((row) => row.cells[0] === title);
-	const headerRow = rows[titleIndex + 1];
+	const titleIndex = findSectionTitle(rows, title);
+	const headerRow = rows.find(
+		(row, index) => index > titleIndex && row.cells.some((cell) => /^id$/i.test(cell))
+	);
 	if (titleIndex === -1 || !headerRow) throw new CsvError('noTable');
-	const body = rows.slice(titleIndex + 2);
+	const body = rows.slice(rows.indexOf(headerRow) + 1);
 	const endIndex = body.findIndex((row) => getCell(row, 0).startsWith('# '));
-	return { header: headerRow.cells, rows: endIndex === -1 ? body : body.slice(0, endIndex) };
+	const header = headerRow.cells.map((name) => name.toLowerCase());
+	return { header, rows: endIndex === -1 ? body : body.slice(0, endIndex) };
 }
 
 function getNamedCell({ header }: CsvTable, row: CsvRow | undefined, name: string): string {

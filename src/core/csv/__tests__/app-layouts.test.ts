@@ -1,4 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
 import { encode } from 'iconv-lite';
 
 import { listSignedAmounts, listSkipReasons, readCsv } from '../../../../test/csv/read-csv';

@@ -1,5 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
-
 import { getLocalTime } from '../../calendar';
 import { parseDateCell, resolveDate } from '../date-cell';
 

@@ -1,5 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
-
 import { listSignedAmounts, readCsv } from '../../../../test/csv/read-csv';
 
 function createFile(...lines: string[]) {

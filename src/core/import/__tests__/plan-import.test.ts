@@ -1,5 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
-
 import { createBankFile, importCsv, planCsv } from '../../../../test/csv/import-csv';
 import { listSkipReasons } from '../../../../test/csv/read-csv';
 import { Scenario } from '../../../../test/scenario';

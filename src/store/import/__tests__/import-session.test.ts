@@ -1,5 +1,3 @@
-import { expect, it } from '@jest/globals';
-
 import { getCurrentBalance } from '@/core/budget/stated-balance';
 import type { PickedDocument } from '@/services/documents/document-service';
 
