@@ -1,4 +1,4 @@
-/** The preview's counterpart of MorningNotifications.swift, which runs while the app is closed. */
+/** The preview's counterpart of PendingNotifications.swift, which runs while the app is closed. */
 import { getLocalTime } from '@/core/calendar';
 import { computeDayFigure, type DayFigure } from '@/core/outlook/day-figure';
 import type { InboxEntry } from '@/core/outlook/inbox-entry';
