@@ -40,7 +40,7 @@ test('check 5: a deposit of 100 at 1.1 adds 110 to a dollar vault, whatever the 
 
 	await openMovementSheet(page, 'deposit', '100');
 	await expect(
-		page.getByText('= US$110.00 From tomorrow: €68.96 a day instead of €72.41.')
+		page.getByText('= US$110.00 From tomorrow: €66.55 a day instead of €70.00.')
 	).toBeVisible();
 	await submitSheet(page, 'vault-save');
 	await expect(page.getByTestId('vault-balance')).toHaveText('US$110.00');
@@ -68,6 +68,14 @@ test.describe('with 500 of existing savings', () => {
 		await expectFigure(page, '€70.00');
 		await moveClock(page, '2027-06-02T09:00');
 		await expectFigure(page, '€72.41');
+	});
+
+	test('the Deposit sheet and Daily state the same figure from tomorrow', async ({ page }) => {
+		await openMovementSheet(page, 'deposit', '100');
+		await expect(page.getByRole('dialog')).toContainText('From tomorrow: €66.55');
+		await submitSheet(page, 'vault-save');
+		await page.getByRole('tab', { name: 'Daily' }).click();
+		await expect(page.getByTestId('daily-note')).toContainText('From tomorrow: €66.55');
 	});
 
 	test('an overdraft is refused and the form keeps its input', async ({ page }) => {

@@ -72,7 +72,7 @@ test('moving money to the budget shows its cost and its effect on tomorrow', asy
 	await page.getByTestId('wallet-amount').fill('250');
 	await chooseOption(page, 'To ', /^This month’s budget/);
 	await expect(page.getByText('Counts as €50.00')).toBeVisible();
-	await expect(page.getByText('From tomorrow: €74.13 a day instead of €72.41.')).toBeVisible();
+	await expect(page.getByText('From tomorrow: €71.72 a day instead of €70.00.')).toBeVisible();
 });
 
 test('Undo restores an edited transfer', async ({ page }) => {

@@ -16,8 +16,15 @@ export function useBudgetEffectText(preview: ChangePreview | undefined): string 
 		formatMoney(amount, preview.ledger.head.settings.mainCurrency);
 	if (balance === current.balance) return t('vault.effect.none');
 	if (balance < 0) return t('vault.effect.short', { amount: formatMain(negateAmount(balance)) });
-	return t(isLastDay ? 'vault.effect.leftover' : 'vault.effect.tomorrow', {
-		next: formatMain(next.ifStopNow),
-		current: formatMain(current.next.ifStopNow),
+	if (isLastDay || next.ifAllUsed < 0) {
+		return t('vault.effect.leftover', {
+			next: formatMain(balance),
+			current: formatMain(current.balance),
+		});
+	}
+	// Daily's note states the same figure once the change is saved.
+	return t('vault.effect.tomorrow', {
+		next: formatMain(next.ifAllUsed),
+		current: formatMain(current.next.ifAllUsed),
 	});
 }
