@@ -2,12 +2,12 @@ import { useMemo } from 'react';
 
 import { getFieldRate } from '@/components/forms/rate-field';
 import { hasArithmetic, parseAmount } from '@/core/input/amount';
-import type { Minor } from '@/core/money';
 import type { Head } from '@/core/records/head';
 import { getItemAmountMain } from '@/core/recurring/item-amount';
 import { getReservePlan, type ReservePlan } from '@/core/recurring/overview';
-import { useChangePreview, type ChangePreview } from '@/hooks/use-change-preview';
-import { useI18n, type Localizer } from '@/i18n/use-i18n';
+import { getFundEffectText } from '@/hooks/fund-effect-text';
+import { useChangePreview } from '@/hooks/use-change-preview';
+import { useI18n } from '@/i18n/use-i18n';
 
 import { createItemDraft, createSaveChange, isStartUndecided } from './item-values';
 import type { ItemForm } from './use-item-form';
@@ -17,24 +17,6 @@ type ItemPreview = {
 	amountHint?: string;
 	reservePlan?: ReservePlan;
 };
-
-function getEffectText(
-	{ ledger, figures }: ChangePreview,
-	{ t, formatMoney }: Localizer
-): string | undefined {
-	if (!figures) return undefined;
-	const { setupState, settings } = ledger.head;
-	const formatMain = (amount: Minor): string => formatMoney(amount, settings.mainCurrency);
-	if (figures.balance < 0) {
-		return t('recurring.effect.shortfall', { amount: formatMain(-figures.balance) });
-	}
-	if (setupState === 'open') {
-		return t('recurring.effect.today', { amount: formatMain(figures.fund) });
-	}
-	return figures.isLastDay
-		? t('recurring.effect.leftover', { amount: formatMain(figures.balance) })
-		: t('recurring.effect.tomorrow', { amount: formatMain(figures.next.ifAllUsed) });
-}
 
 export function useItemPreview(
 	head: Head,
@@ -70,7 +52,7 @@ export function useItemPreview(
 	return {
 		amountHint: [
 			results.filter(Boolean).join(' '),
-			isComplete && getEffectText(preview, localizer),
+			isComplete && getFundEffectText(preview, localizer),
 		]
 			.filter(Boolean)
 			.join(' · '),
