@@ -108,6 +108,7 @@ const config: ExpoConfig = {
 		],
 		['react-native-android-widget', { widgets: [androidWidget], fonts: SURFACE_FONT_PATHS }],
 		['./plugins/with-android-shortcuts', { packageName: bundleId }],
+		'./plugins/with-latest-intent',
 	],
 };
 

@@ -56,6 +56,7 @@ export async function listAndroidChecks(directory: string): Promise<Check[]> {
 	const appManifestPath = `${APP_SOURCES}/AndroidManifest.xml`;
 	const moduleManifestPath = `${MODULE_SOURCES}/AndroidManifest.xml`;
 	const shortcutsPath = `${APP_SOURCES}/res/xml/shortcuts.xml`;
+	const mainActivityPath = `${APP_SOURCES}/java/${BUNDLE_ID.replaceAll('.', '/')}/MainActivity.kt`;
 	const appManifest = await readAndroidManifestAsync(path.join(directory, appManifestPath));
 	const moduleManifest = await readAndroidManifestAsync(path.join(directory, moduleManifestPath));
 	const tile = moduleManifest.manifest.application?.[0]?.service?.[0];
@@ -117,6 +118,11 @@ export async function listAndroidChecks(directory: string): Promise<Check[]> {
 				listMatches(readText(shortcutsPath), /android:targetPackage="([^"]*)"/g)
 			),
 			expected: new Set([BUNDLE_ID]),
+		},
+		{
+			name: 'Android: the launcher activity stores a new intent',
+			actual: readText(mainActivityPath).includes('setIntent(intent)'),
+			expected: true,
 		},
 		{
 			name: 'Android: no resource is missing',
