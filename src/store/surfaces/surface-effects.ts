@@ -37,6 +37,13 @@ export function createSurfaceEffects(app: AppCore): Feature {
 		await publishIfChanged(await app.ledger.readLedger(buildCurrentOutlook));
 	}
 
+	/** Surfaces subtract an entry until the next publication, even if saving it changes no figure. */
+	async function drainInbox(): Promise<void> {
+		publishedJson = undefined;
+		await app.ledger.catchUp();
+		publishTask.scheduleRun();
+	}
+
 	return {
 		async start() {
 			app.ledger.subscribe(({ status, savedLedger }, previous) => {
@@ -49,7 +56,7 @@ export function createSurfaceEffects(app: AppCore): Feature {
 			});
 			app.entitlement.subscribe(publishTask.scheduleRun);
 			app.i18n.on('languageChanged', publishTask.scheduleRun);
-			surfaces.onInboxEntry(() => void app.ledger.catchUp().catch(reportBackgroundError));
+			surfaces.onInboxEntry(() => void drainInbox().catch(reportBackgroundError));
 		},
 		refresh: publishTask.runNow,
 	};

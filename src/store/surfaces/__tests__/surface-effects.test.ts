@@ -71,6 +71,17 @@ it('saves and publishes an entry that arrives in the background without a delay'
 	expect(listPublishedSpending()).toEqual([0, 40_00]);
 });
 
+it('republishes an unchanged outlook after draining a repeated entry', async () => {
+	const entry = createInboxEntry();
+	for (let deliveryCount = 0; deliveryCount < 2; deliveryCount++) {
+		surfaces.addEntry(entry);
+		surfaces.notifyListeners();
+		await jest.runAllTimersAsync();
+	}
+
+	expect(listPublishedSpending()).toEqual([0, 40_00, 40_00]);
+});
+
 it('does not publish an unchanged outlook again', async () => {
 	await effects.refresh();
 
