@@ -12,6 +12,7 @@ import plist from '@expo/plist';
 import type { Check } from './check';
 import { APPLE_TEAM_ID, BUNDLE_ID, listLinkedModules } from './prebuild';
 
+const LOCAL_MODULES = ['icloud-metadata', 'surfaces'];
 const APP_GROUP = `group.${BUNDLE_ID}`;
 const APP_GROUP_ENTITLEMENT = { 'com.apple.security.application-groups': [APP_GROUP] };
 
@@ -145,9 +146,11 @@ export function listIosChecks(directory: string): Check[] {
 			expected: true,
 		},
 		{
-			name: 'iOS: the surfaces module is linked',
-			actual: listLinkedModules(directory, 'apple').includes('surfaces'),
-			expected: true,
+			name: 'iOS: the local modules are linked',
+			actual: listLinkedModules(directory, 'apple')
+				.filter((name) => LOCAL_MODULES.includes(name))
+				.sort(),
+			expected: LOCAL_MODULES,
 		},
 	];
 }

@@ -1,13 +1,9 @@
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
-import {
-	CloudStorage as NativeCloudStorage,
-	CloudStorageProvider,
-	CloudStorageScope,
-} from 'react-native-cloud-storage';
 
 import type { SecureStorage } from '../secure-storage/secure-storage';
 import type { CloudStorage } from './cloud-storage';
+import { DeviceICloudContainer } from './device-icloud-container';
 import { createDriveStorage } from './drive/drive-storage';
 import { createICloudStorage } from './icloud-storage';
 
@@ -23,12 +19,6 @@ export function createDeviceCloudStorage(options: {
 	backendUrl: string | undefined;
 	secureStorage: SecureStorage;
 }): CloudStorage {
-	if (Platform.OS === 'ios') {
-		return createICloudStorage(
-			new NativeCloudStorage(CloudStorageProvider.ICloud, {
-				scope: CloudStorageScope.AppData,
-			})
-		);
-	}
+	if (Platform.OS === 'ios') return createICloudStorage(new DeviceICloudContainer());
 	return createDriveStorage({ ...options, openAuthSession, driveUrl: DRIVE_URL });
 }

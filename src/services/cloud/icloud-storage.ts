@@ -38,17 +38,18 @@ export function createICloudStorage(container: ICloudContainer): CloudStorage {
 		}
 	}
 
+	async function listFileNames(): Promise<string[]> {
+		return [...new Set((await container.readdir('/')).map(getPlainName))];
+	}
+
 	async function waitForDownload(name: string): Promise<void> {
-		const placeholderName = getPlaceholderName(name);
 		for (let pollCount = 0; pollCount < MAX_DOWNLOAD_POLL_COUNT; pollCount++) {
-			// The placeholder is checked first: a download can replace it between the two calls.
-			const hasPlaceholder = await container.exists(placeholderName);
 			if (await container.exists(name)) return;
-			if (!hasPlaceholder) throw new CloudError('fileNotFound');
+			if (!(await listFileNames()).includes(name)) throw new CloudError('fileNotFound');
 
 			// Either spelling can be refused just after a reinstall, so every poll requests both.
 			await Promise.allSettled(
-				[name, placeholderName].map((path) => container.triggerSync(path))
+				[name, getPlaceholderName(name)].map((path) => container.triggerSync(path))
 			);
 			await new Promise((resolve) => setTimeout(resolve, DOWNLOAD_POLL_INTERVAL_MS));
 		}
@@ -59,10 +60,7 @@ export function createICloudStorage(container: ICloudContainer): CloudStorage {
 		provider: 'iCloud',
 		isConnected: () => container.isCloudAvailable(),
 		listFiles: () =>
-			runOperation(async () => {
-				const names = new Set((await container.readdir('/')).map(getPlainName));
-				return [...names].map((name) => ({ id: name, name }));
-			}),
+			runOperation(async () => (await listFileNames()).map((name) => ({ id: name, name }))),
 		createFile: (name, text) => runOperation(() => container.writeFile(name, text)),
 		readFile: (name) =>
 			runOperation(async () => {

@@ -27,6 +27,19 @@ test('downloads a placeholder although the first sync requests fail', async () =
 	expect(await text).toBe('{"a":1}');
 });
 
+test('downloads a listed file that has no local placeholder', async () => {
+	const container = new FakeICloudContainer();
+	jest.spyOn(container, 'readdir').mockResolvedValue(['copy.json']);
+	jest.spyOn(container, 'triggerSync').mockImplementation(() =>
+		container.writeFile('copy.json', '{"a":1}')
+	);
+
+	const text = createICloudStorage(container).readFile('copy.json');
+	await jest.runAllTimersAsync();
+
+	expect(await text).toBe('{"a":1}');
+});
+
 test('times out when a download never finishes', async () => {
 	const { container, cloud } = await createCloudWithPlaceholder();
 	container.isOnline = false;
