@@ -10,6 +10,7 @@ type DeferredTask = {
 	scheduleRun(): void;
 	/** Replaces a scheduled run, and waits for one in progress. Never rejects. */
 	runNow(): Promise<void>;
+	waitUntilIdle(): Promise<void>;
 };
 
 export function createDeferredTask(
@@ -36,5 +37,5 @@ export function createDeferredTask(
 		if (!isForeground && timer) void runNow();
 	});
 
-	return { scheduleRun, runNow };
+	return { scheduleRun, runNow, waitUntilIdle: () => mutex.waitForUnlock() };
 }

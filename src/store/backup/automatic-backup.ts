@@ -1,5 +1,4 @@
 /** Decides when a copy is written, and records why one could not be. */
-import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { listDamagedMonths } from '@/core/backup/damaged-months';
@@ -10,6 +9,7 @@ import { CloudError } from '@/services/cloud/cloud-storage';
 
 import type { AppCore } from '../app-core';
 import { reportBackgroundError } from '../background-error';
+import { createDeferredTask } from '../deferred-task';
 import type { LedgerState } from '../ledger/ledger-state';
 import { subscribeToChanges } from '../ledger/subscribe-to-changes';
 import { getOrCreateBackupKey } from './backup-key';
@@ -19,8 +19,6 @@ import { getCommittedReader } from './ledger-document';
 
 /** The changes within this interval share one copy. */
 const MERGE_INTERVAL_MS = 2000;
-
-type BackupOptions = { isForced?: boolean };
 
 export type BackupActivity = { isScheduled: boolean; isUploading: boolean };
 
@@ -51,10 +49,11 @@ export function createAutomaticBackup(app: AppCore, state: StoreApi<BackupState>
 		isScheduled: false,
 		isUploading: false,
 	}));
-	const mutex = new Mutex();
-	let mergeTimer: ReturnType<typeof setTimeout> | undefined;
+	let isNextCopyForced = false;
 
-	async function attemptBackup({ isForced }: BackupOptions): Promise<void> {
+	async function attemptBackup(): Promise<void> {
+		const isForced = isNextCopyForced;
+		isNextCopyForced = false;
 		const isConnected = await services.cloud.isConnected();
 		state.setState({ isConnected });
 		if (!isConnected || !preferences.getState().backupEnabled) return;
@@ -87,30 +86,29 @@ export function createAutomaticBackup(app: AppCore, state: StoreApi<BackupState>
 			await ledger.readLedger(listDamagedMonths).catch(reportBackgroundError);
 	}
 
-	function runBackup(options: BackupOptions = {}): Promise<void> {
-		clearTimeout(mergeTimer);
-		mergeTimer = undefined;
-		return mutex.runExclusive(async () => {
-			await attemptBackup(options).catch(recordPause);
-			activity.setState({ isScheduled: mergeTimer !== undefined, isUploading: false });
-		});
+	async function runBackup(): Promise<void> {
+		activity.setState({ isScheduled: false, isUploading: activity.getState().isScheduled });
+		await attemptBackup().catch(recordPause);
+		activity.setState({ isUploading: false });
 	}
+
+	const task = createDeferredTask(services.lifecycle, MERGE_INTERVAL_MS, runBackup);
 
 	return {
 		activity,
-		backUpNow: () => runBackup(),
-		forceBackup: () => runBackup({ isForced: true }),
-		waitUntilIdle: () => mutex.waitForUnlock(),
+		backUpNow: task.runNow,
+		forceBackup() {
+			isNextCopyForced = true;
+			return task.runNow();
+		},
+		waitUntilIdle: task.waitUntilIdle,
 		subscribe() {
 			subscribeToChanges(ledger, () => {
-				mergeTimer ??= setTimeout(() => void runBackup(), MERGE_INTERVAL_MS);
+				task.scheduleRun();
 				activity.setState({ isScheduled: true });
 			});
-			services.lifecycle.onChange((isForeground) => {
-				if (!isForeground) void runBackup();
-			});
 			preferences.subscribe(({ backupEnabled }, previous) => {
-				if (backupEnabled && !previous.backupEnabled) void runBackup();
+				if (backupEnabled && !previous.backupEnabled) void task.runNow();
 			});
 		},
 	};
