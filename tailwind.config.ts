@@ -49,7 +49,7 @@ export default {
 	plugins: [
 		plugin(({ addBase }) =>
 			addBase({
-				'input::placeholder': { color: 'var(--muted)' },
+				'input:placeholder-shown': { color: 'var(--muted)' },
 				':root': createColorVariables(PALETTES.light),
 				'@media (prefers-color-scheme: dark)': {
 					':root': createColorVariables(PALETTES.dark),

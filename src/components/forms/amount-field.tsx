@@ -82,7 +82,7 @@ export function AmountField({
 					autoComplete="off"
 					submitBehavior="submit"
 					allowFontScaling={false}
-					className="font-semibold"
+					className={props.value === '' ? 'font-regular' : 'font-semibold'}
 					style={{
 						fontSize: Math.max(fittedSize, MIN_FONT_SIZE),
 						minHeight: FONT_SIZES[size] + 34,

@@ -5,12 +5,13 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { Icon } from '../ui/icon';
-import { Row } from '../ui/row';
+import { Row, type RowProps } from '../ui/row';
 
 type ExpandableRowProps = {
 	label: string;
 	value: string;
 	icon?: LucideIcon;
+	variant?: RowProps['variant'];
 	renderPicker: (collapse: () => void) => ReactNode;
 };
 
@@ -19,6 +20,7 @@ export function ExpandableRow({
 	label,
 	value,
 	icon,
+	variant,
 	renderPicker,
 }: ExpandableRowProps): ReactElement {
 	const [isExpanded, setIsExpanded] = useState(false);
@@ -32,6 +34,7 @@ export function ExpandableRow({
 		<>
 			<Row
 				icon={icon}
+				variant={variant}
 				title={label}
 				value={value}
 				aria-expanded={isExpanded}

@@ -50,7 +50,7 @@ export function Input({
 
 	return (
 		<View
-			className={`flex-row items-center gap-2 rounded-field border bg-band px-3.5 ${getBorderClass(hasError, isFocused)}`}
+			className={`flex-row flex-wrap items-center gap-x-2 rounded-field border bg-band px-3.5 ${getBorderClass(hasError, isFocused)}`}
 		>
 			{leading}
 			<TextInput
@@ -63,7 +63,7 @@ export function Input({
 				selectionColor={Platform.select({ ios: palette.accent })}
 				onFocus={() => setIsFocused(true)}
 				onBlur={() => setIsFocused(false)}
-				className={`min-h-12 min-w-0 flex-1 px-0 py-2 text-ink web:outline-none ${className}`}
+				className={`min-h-12 min-w-[45%] flex-1 px-0 py-2 text-ink web:text-ellipsis web:outline-none ${className}`}
 			/>
 			{trailing}
 		</View>

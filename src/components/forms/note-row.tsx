@@ -34,7 +34,7 @@ export function NoteRow({
 					onChangeText={onChange}
 					onSubmitEditing={onSubmitEditing}
 					returnKeyType="done"
-					className="min-h-13 min-w-0 flex-1 px-0 font-regular text-input text-ink web:outline-none"
+					className="min-h-13 min-w-0 flex-1 px-0 font-regular text-input text-ink web:text-ellipsis web:outline-none"
 				/>
 			</View>
 			<ErrorText message={error} className="pb-2" />

@@ -1,12 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 
+import type { RowProps } from '../ui/row';
 import { ChipGroup } from './chip-group';
 import { ChoiceList, type ChoiceProps } from './choice-list';
 import { ExpandableRow } from './expandable-row';
 
 type SelectRowProps<Value> = ChoiceProps<Value> & {
 	icon?: LucideIcon;
+	variant?: RowProps['variant'];
 	/** `chips` suits many short options, such as numbers. */
 	layout?: 'rows' | 'chips';
 	/** Replaces the selected option's label in the row. */
@@ -15,6 +17,7 @@ type SelectRowProps<Value> = ChoiceProps<Value> & {
 
 export function SelectRow<Value>({
 	icon,
+	variant,
 	layout = 'rows',
 	valueLabel,
 	onChange,
@@ -25,6 +28,7 @@ export function SelectRow<Value>({
 	return (
 		<ExpandableRow
 			icon={icon}
+			variant={variant}
 			label={choice.label}
 			value={valueLabel ?? selected?.label ?? ''}
 			renderPicker={(collapse) => (

@@ -6,6 +6,9 @@ import { usePalette } from '@/theme/use-palette';
 import { Row, type RowProps } from '../ui/row';
 import type { FieldProps } from './field';
 
+/** iOS colors the track; the other platforms color the thumb, over a translucent track. */
+const IS_IOS = Platform.OS === 'ios';
+
 type SwitchRowProps = FieldProps<boolean> &
 	Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'leading' | 'disabled' | 'testID'>;
 
@@ -17,6 +20,7 @@ export function SwitchRow({
 	...rowProps
 }: SwitchRowProps): ReactElement {
 	const palette = usePalette();
+	const thumbColor = value ? palette.accent : palette.muted;
 	const indicator = (
 		<View
 			aria-hidden
@@ -25,9 +29,12 @@ export function SwitchRow({
 		>
 			<Switch
 				value={value}
-				trackColor={{ true: palette.accent, false: palette.muted }}
-				thumbColor={Platform.select({ ios: undefined, default: palette.chip })}
-				{...Platform.select({ web: { activeThumbColor: palette.chip } })}
+				trackColor={{
+					true: IS_IOS ? palette.accent : `${palette.accent}66`,
+					false: palette.rule,
+				}}
+				thumbColor={IS_IOS ? undefined : thumbColor}
+				{...Platform.select({ web: { activeThumbColor: thumbColor } })}
 			/>
 		</View>
 	);

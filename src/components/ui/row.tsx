@@ -35,7 +35,6 @@ const VARIANTS = {
 	hint: { title: 'body', value: 'note', valueTone: 'muted' },
 } as const;
 
-const MIN_TITLE_WIDTH = 108;
 const ROW_CLASSES = 'min-h-13 flex-row items-center gap-3 border-b border-rule px-5 py-2.5';
 
 /** A full-width ruled row. The value wraps under the title when both do not fit one line. */
@@ -57,7 +56,7 @@ export function Row({
 		<>
 			{leading ?? (icon && <Icon icon={icon} tone={tone} />)}
 			<View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-				<View style={getTextColumnStyle(MIN_TITLE_WIDTH)}>
+				<View style={getTextColumnStyle(`${title} ${subtitle ?? ''}`)}>
 					<Text variant={styles.title} tone={tone}>
 						{title}
 					</Text>

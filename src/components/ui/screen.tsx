@@ -48,8 +48,8 @@ export function Screen({
 						variant="title"
 						role="heading"
 						aria-level={1}
-						maxFontSizeMultiplier={1.2}
-						className="flex-1 web:text-[min(1.375rem,26px)] web:leading-tight"
+						isInHeader
+						className="flex-1"
 					>
 						{title}
 					</Text>

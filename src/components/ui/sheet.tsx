@@ -4,7 +4,6 @@ import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useI18n } from '@/i18n/use-i18n';
-import { getTextColumnStyle } from '@/theme/text-column';
 
 import { closeScreen } from './close-screen';
 import { Confirmation } from './confirmation';
@@ -15,7 +14,6 @@ import { useHardwareBack } from './use-hardware-back';
 
 const SNAP_POINTS = ['100%'];
 const TOP_GAP = 10;
-const MIN_TITLE_WIDTH = 104;
 const ANIMATION = { duration: 180 };
 
 type SheetProps = {
@@ -46,18 +44,21 @@ function SheetHeader({
 }: Pick<SheetProps, 'title' | 'titleControl' | 'action'>): ReactElement {
 	const { t } = useI18n();
 	return (
-		<View className="min-h-12 flex-row flex-wrap items-center px-2.5">
+		<View className="min-h-12 flex-row items-center px-2.5">
 			<Pressable
 				role="button"
 				onPress={closeScreen}
 				className="min-h-11 min-w-22 justify-center rounded-field px-2.5 active:bg-band"
 			>
-				<Text tone="muted">{t('common.cancel')}</Text>
+				<Text tone="muted" isInHeader>
+					{t('common.cancel')}
+				</Text>
 			</Pressable>
-			<View className="items-center" style={getTextColumnStyle(MIN_TITLE_WIDTH)}>
+			<View className="shrink grow items-center">
 				{titleControl ?? (
 					<Text
 						variant="strong"
+						isInHeader
 						role="heading"
 						aria-level={1}
 						className="max-w-full text-center"
@@ -66,7 +67,9 @@ function SheetHeader({
 					</Text>
 				)}
 			</View>
-			<View className="ml-auto w-22 items-end">{action}</View>
+			<View className={`w-22 shrink-[100] items-end ${action ? 'min-w-11' : ''}`}>
+				{action}
+			</View>
 		</View>
 	);
 }

@@ -31,22 +31,35 @@ export type TextTone = keyof typeof TONE_CLASSES;
 export type TextProps = NativeTextProps & {
 	variant?: keyof typeof VARIANT_CLASSES;
 	tone?: TextTone;
+	/** Text in a header grows only a little with the system text size, as the system's own does. */
+	isInHeader?: boolean;
 };
 
 /** Android's font padding pushes Lexend off center. */
 const PLATFORM_STYLE = Platform.select({ android: { includeFontPadding: false } });
 
+const MAX_HEADER_SCALE = 1.2;
+
+/** Browsers ignore `maxFontSizeMultiplier`. */
+function getWebHeaderClasses(variant: TextProps['variant']): string {
+	return variant === 'title'
+		? 'web:text-[min(1.375rem,26px)] web:leading-tight'
+		: 'web:text-[min(0.9375rem,18px)] web:leading-tight';
+}
+
 export function Text({
 	variant = 'body',
 	tone = 'ink',
+	isInHeader,
 	className = '',
 	style,
 	...props
 }: TextProps): ReactElement {
 	return (
 		<NativeText
+			maxFontSizeMultiplier={isInHeader ? MAX_HEADER_SCALE : undefined}
 			{...props}
-			className={`web:min-w-0 ${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
+			className={`web:min-w-0 ${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${isInHeader ? getWebHeaderClasses(variant) : ''} ${className}`}
 			style={[PLATFORM_STYLE, style]}
 		/>
 	);

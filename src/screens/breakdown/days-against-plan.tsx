@@ -64,7 +64,7 @@ export function DaysAgainstPlan({ figures, days, currency }: DaysAgainstPlanProp
 							? formatMoney(result.spent, currency)
 							: t('common.notLogged')
 					}
-					valueTone={result.isLogged && result.spent > plan ? 'over' : undefined}
+					valueTone={result.isLogged && result.status === 'over' ? 'over' : undefined}
 					valueDetail={result.isLogged ? getComparisonText(result) : undefined}
 				/>
 			))}

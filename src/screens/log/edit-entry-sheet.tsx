@@ -6,6 +6,7 @@ import { QueryFallback } from '@/components/ui/query-fallback';
 import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 import { isDayClosed } from '@/core/budget/periods';
+import { isValidDay } from '@/core/calendar';
 import type { Head } from '@/core/records/head';
 import type { Transaction } from '@/core/records/month';
 import { findTransaction, type TransactionKey } from '@/core/transactions/replace';
@@ -47,7 +48,10 @@ export function EditEntrySheet({ id, day }: TransactionKey): ReactElement {
 	const localizer = useI18n();
 	const head = useHead();
 	const query = useLedgerQuery(
-		useCallback((ledger) => findTransaction(ledger, { id, day }) ?? null, [id, day])
+		useCallback(
+			(ledger) => (isValidDay(day) && findTransaction(ledger, { id, day })) || null,
+			[id, day]
+		)
 	);
 	// The entry as it was on opening: Undo restores it, and the form outlives its deletion.
 	const [stored, setStored] = useState(query.data);

@@ -66,7 +66,7 @@ export function EntrySheet({
 			onPress={() => setIsChoosingKind(!isChoosingKind)}
 			className="min-h-11 max-w-full flex-row items-center gap-1 rounded-field px-1 active:bg-band"
 		>
-			<Text variant="strong" className="shrink">
+			<Text variant="strong" isInHeader className="shrink">
 				{title}
 			</Text>
 			<Icon icon={ChevronDown} tone="ink" size={16} />

@@ -58,7 +58,7 @@ export function SettingsScreen(): ReactElement {
 			<RouteRow route="correct-balance" icon={Scale} title={t('daily.gap.action')} />
 
 			<Band label={t('settings.groups.app')} />
-			<LanguageRow />
+			<LanguageRow variant="hint" />
 			<RouteRow route="notifications" icon={Bell} title={t('settings.notifications')} />
 			<RouteRow route="widgets" icon={LayoutGrid} title={t('surfaces.title')} />
 			<RouteRow

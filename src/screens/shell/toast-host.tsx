@@ -12,7 +12,6 @@ import { useI18n } from '@/i18n/use-i18n';
 import { getTextColumnStyle } from '@/theme/text-column';
 
 const TOAST_DURATION_MS = 8000;
-const MIN_MESSAGE_WIDTH = 120;
 /** Clears the tab bar with its add button, and a form's footer. */
 const BOTTOM_OFFSET = 80;
 
@@ -50,7 +49,7 @@ export function ToastHost(): ReactElement | null {
 			<Text
 				tone="ground"
 				className="min-w-0 py-3 pr-3"
-				style={getTextColumnStyle(MIN_MESSAGE_WIDTH)}
+				style={getTextColumnStyle(toast.message)}
 			>
 				{toast.message}
 			</Text>
