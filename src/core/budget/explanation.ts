@@ -14,6 +14,8 @@ type PlanCause = 'spending' | 'bills' | 'income' | 'deposit' | 'adjustment';
 
 export type Explanation =
 	| { type: 'short'; shortfall: Minor; lastDay: Day }
+	/** Today's changes took the pool below what the frozen fund still offers. */
+	| { type: 'lowBalance'; lastDay: Day }
 	| { type: 'closing' }
 	| { type: 'changedToday' }
 	| { type: 'billSetAside'; name: string; amount: Minor }
@@ -66,6 +68,7 @@ export function explainToday(
 ): Explanation {
 	const { lastDay } = figures.budget.period;
 	if (figures.balance < 0) return { type: 'short', shortfall: -figures.balance, lastDay };
+	if (figures.balance < figures.remaining) return { type: 'lowBalance', lastDay };
 	if (isEvening) return { type: 'closing' };
 	const hasPeriodChanged = countDaysBetween(figures.day, lastDay) + 1 !== figures.daysLeft;
 	if (figures.pendingChange !== 0 || hasPeriodChanged) return { type: 'changedToday' };

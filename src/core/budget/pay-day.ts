@@ -14,7 +14,7 @@ import { RuleError } from '../rule-error';
 import { getCurrentPeriod, getPeriodStart } from './periods';
 
 /** Returns the day on which the first period with `payDay` would start. */
-export function getNextPeriodStart(head: Head, payDay: number): Day {
+function getNextPeriodStart(head: Head, payDay: number): Day {
 	let month = addMonths(getCurrentPeriod(head).id, 1);
 	while (getPeriodStart(month, payDay) <= head.currentDay) month = addMonths(month, 1);
 	return getPeriodStart(month, payDay);

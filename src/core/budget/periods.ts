@@ -45,7 +45,7 @@ export function findPeriodIndex(head: Head, day: Day): number {
 	return head.periods.findLastIndex((period) => isDayInRange(day, period));
 }
 
-export function findPeriod(head: Head, day: Day): Period | undefined {
+function findPeriod(head: Head, day: Day): Period | undefined {
 	return head.periods[findPeriodIndex(head, day)];
 }
 

@@ -26,7 +26,7 @@ function findFirstChangedMonth(previous: Ledger, next: Ledger): Month | undefine
 }
 
 /** Later periods are refreshed too, because a spread entry reaches into them. */
-export function refreshPeriodTotals(previous: Ledger, ledger: Ledger): Ledger {
+function refreshPeriodTotals(previous: Ledger, ledger: Ledger): Ledger {
 	const firstChangedMonth = findFirstChangedMonth(previous, ledger);
 	let next = ledger;
 	for (const period of listPeriodsToClose(ledger.head)) {

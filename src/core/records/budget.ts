@@ -116,7 +116,6 @@ export const periodSchema = z.object({
 	leftoverDestination: z.enum(['vault', 'carry', 'none']).optional(),
 });
 
-export type Settings = z.infer<typeof settingsSchema>;
 export type CategoryPreset = (typeof CATEGORY_PRESETS)[number];
 export type Category = z.infer<typeof categorySchema>;
 export type Frequency = (typeof FREQUENCIES)[number];

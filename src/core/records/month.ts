@@ -13,7 +13,7 @@ import {
 	timeSchema,
 } from './fields';
 
-export const MIN_SPREAD_PERIODS = 2;
+const MIN_SPREAD_PERIODS = 2;
 export const MAX_SPREAD_PERIODS = 24;
 
 export const spreadSchema = z.object({

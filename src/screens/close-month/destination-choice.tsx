@@ -9,8 +9,8 @@ import { closePeriod, type CloseInput } from '@/core/budget/close';
 import type { LedgerChange } from '@/core/ledger/ledger';
 import type { Head } from '@/core/records/head';
 import { getVaultBalance } from '@/core/vault/movements';
-import { getFundEffectText } from '@/hooks/fund-effect-text';
 import { useChangePreview, type ChangePreview } from '@/hooks/use-change-preview';
+import { useFundEffectText } from '@/hooks/use-fund-effect-text';
 import { useI18n } from '@/i18n/use-i18n';
 
 import type { CloseDraft } from './use-close-form';
@@ -48,6 +48,7 @@ export function DestinationChoice({
 	const { t, formatMoney } = localizer;
 	const vaultAfter = useClosePreview(draft, 'vault')?.ledger.head.vault;
 	const carryPreview = useClosePreview(draft, 'carry');
+	const effectText = useFundEffectText(carryPreview);
 	const formatBalance = (vault: Head['vault']): string =>
 		formatMoney(getVaultBalance(vault), vault.currency);
 	const label = t(`history.close.${kind}.question`);
@@ -76,7 +77,7 @@ export function DestinationChoice({
 						value: 'carry',
 						icon: CalendarArrowUp,
 						label: t(`history.close.${kind}.carry`),
-						description: getFundEffectText(carryPreview, localizer),
+						description: effectText,
 					},
 					{
 						value: 'none',

@@ -12,10 +12,10 @@ import { getTodayFigures } from '@/core/budget/today';
 import type { LedgerChange } from '@/core/ledger/ledger';
 import type { Minor } from '@/core/money';
 import type { Head } from '@/core/records/head';
-import { getFundEffectText } from '@/hooks/fund-effect-text';
 import { useApp } from '@/hooks/use-app';
 import { useAppForm } from '@/hooks/use-app-form';
 import { useChangePreview } from '@/hooks/use-change-preview';
+import { useFundEffectText } from '@/hooks/use-fund-effect-text';
 import { useLedgerQuery } from '@/hooks/use-ledger';
 import { useI18n } from '@/i18n/use-i18n';
 
@@ -46,6 +46,7 @@ export function CorrectBalanceForm({ head }: { head: Head }): ReactElement {
 	const preview = useChangePreview(
 		useMemo(() => (balance === undefined ? undefined : createCorrection(balance)), [balance])
 	);
+	const effectText = useFundEffectText(preview);
 
 	return (
 		<Sheet
@@ -68,7 +69,7 @@ export function CorrectBalanceForm({ head }: { head: Head }): ReactElement {
 			<BalanceField
 				autoFocus
 				label={t('onboarding.balance.label')}
-				hint={getFundEffectText(preview, localizer)}
+				hint={effectText}
 				currency={currency}
 				amount={form.getFieldProps('balance')}
 				sign={form.getFieldProps('sign')}

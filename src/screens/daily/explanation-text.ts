@@ -28,6 +28,11 @@ export function getExplanationText(
 				amount: formatMain(explanation.shortfall),
 				date: formatDay(explanation.lastDay, 'short'),
 			});
+		case 'lowBalance':
+			return t('daily.note.lowBalance', {
+				amount: formatMain(figures.balance),
+				date: formatDay(explanation.lastDay, 'short'),
+			});
 		case 'closing':
 			return `${getClosingText()} ${nextDayText}`;
 		case 'changedToday':

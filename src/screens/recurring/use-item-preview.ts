@@ -5,8 +5,8 @@ import { hasArithmetic, parseAmount } from '@/core/input/amount';
 import type { Head } from '@/core/records/head';
 import { getItemAmountMain } from '@/core/recurring/item-amount';
 import { getReservePlan, type ReservePlan } from '@/core/recurring/overview';
-import { getFundEffectText } from '@/hooks/fund-effect-text';
 import { useChangePreview } from '@/hooks/use-change-preview';
+import { useFundEffectText } from '@/hooks/use-fund-effect-text';
 import { useI18n } from '@/i18n/use-i18n';
 
 import { createItemDraft, createSaveChange, isStartUndecided } from './item-values';
@@ -38,6 +38,7 @@ export function useItemPreview(
 		return createSaveChange(createItemDraft({ ...values, name }, { amount, rateToMain }, head));
 	}, [values, amount, rateToMain, storedName, head]);
 	const preview = useChangePreview(change);
+	const effectText = useFundEffectText(preview);
 	const item = preview?.ledger.head.recurringItems.find(({ id }) => id === values.id);
 	if (!preview || !item) return {};
 
@@ -50,10 +51,7 @@ export function useItemPreview(
 	];
 	const isComplete = amountMain !== undefined && !isStartUndecided(values, head);
 	return {
-		amountHint: [
-			results.filter(Boolean).join(' '),
-			isComplete && getFundEffectText(preview, localizer),
-		]
+		amountHint: [results.filter(Boolean).join(' '), isComplete && effectText]
 			.filter(Boolean)
 			.join(' · '),
 		reservePlan: isComplete ? getReservePlan(preview.ledger.head, item) : undefined,

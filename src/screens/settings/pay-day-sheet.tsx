@@ -12,10 +12,10 @@ import { getCurrentPeriod, getPeriodStartDay } from '@/core/budget/periods';
 import { addDays, countDaysBetween } from '@/core/calendar';
 import type { LedgerChange } from '@/core/ledger/ledger';
 import type { Head } from '@/core/records/head';
-import { getFundEffectText } from '@/hooks/fund-effect-text';
 import { useApp } from '@/hooks/use-app';
 import { useAppForm } from '@/hooks/use-app-form';
 import { useChangePreview } from '@/hooks/use-change-preview';
+import { useFundEffectText } from '@/hooks/use-fund-effect-text';
 import { useHead } from '@/hooks/use-ledger';
 import { useI18n } from '@/i18n/use-i18n';
 
@@ -30,7 +30,7 @@ function PayDayEffect({ head, payDay }: { head: Head; payDay: number }): ReactEl
 	const lengthText = t(addedDayCount > 0 ? 'settings.payDay.longer' : 'settings.payDay.shorter', {
 		count: Math.abs(addedDayCount),
 	});
-	const fundText = getFundEffectText(preview, localizer);
+	const fundText = useFundEffectText(preview);
 	return (
 		<View aria-live="polite" testID="pay-day-effect">
 			<Row

@@ -18,7 +18,7 @@ import { getById } from '@/core/ledger/collections';
 import type { Head } from '@/core/records/head';
 import type { VaultMovement } from '@/core/records/holdings';
 import { getTypedCurrency, getVaultBalance } from '@/core/vault/movements';
-import { useBudgetEffectText } from '@/hooks/use-budget-effect-text';
+import { useFundEffectText } from '@/hooks/use-fund-effect-text';
 import { formatRate } from '@/i18n/rate-format';
 import { useI18n, type Localizer } from '@/i18n/use-i18n';
 
@@ -49,7 +49,7 @@ export function MovementForm(options: MovementFormOptions): ReactElement {
 	const isForeign = vaultCurrency !== mainCurrency;
 
 	const preview = useMovementPreview(form, typedCurrency);
-	const effectText = useBudgetEffectText(preview);
+	const effectText = useFundEffectText(preview);
 	const hintLines = [
 		preview && isForeign && getConversionText(preview.ledger.head, id, localizer),
 		effectText ?? (!stored && t(`vault.hints.${type}`)),

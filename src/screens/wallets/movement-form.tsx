@@ -17,7 +17,7 @@ import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 import { getWalletBalance } from '@/core/wallets/balance';
 import { getWalletMovementRate } from '@/core/wallets/movements';
-import { useBudgetEffectText } from '@/hooks/use-budget-effect-text';
+import { useFundEffectText } from '@/hooks/use-fund-effect-text';
 import { formatRate } from '@/i18n/rate-format';
 import { useI18n } from '@/i18n/use-i18n';
 
@@ -30,7 +30,7 @@ export function MovementForm(options: MovementFormOptions): ReactElement {
 	const form = useMovementForm(options);
 	const { preview, previewMovement, hasSentField } = form;
 	const amountRef = useRef<InputHandle>(null);
-	const effectText = useBudgetEffectText(preview);
+	const effectText = useFundEffectText(preview);
 	const { currency } = wallet;
 	const { mainCurrency } = head.settings;
 	const { balance } = getWalletBalance(head, wallet.id);
@@ -121,7 +121,7 @@ export function MovementForm(options: MovementFormOptions): ReactElement {
 						{
 							value: false,
 							label: t('wallets.source.other'),
-							description: t('vault.effect.none'),
+							description: t('common.effect.none'),
 						},
 						{
 							value: true,

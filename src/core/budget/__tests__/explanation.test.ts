@@ -76,3 +76,8 @@ test('a negative pool says how much is short until when', () => {
 		lastDay: '2027-06-30',
 	});
 });
+
+test('a change that leaves less than today’s fund says so', () => {
+	const scenario = new Scenario().openOn('2027-06-02').saveItem('Car', { amount: 2080_00 });
+	expect(getExplanation(scenario)).toEqual({ type: 'lowBalance', lastDay: '2027-06-30' });
+});

@@ -85,4 +85,11 @@ export const commonMessages: Translation<typeof english> = {
 		typed: 'Dein eigener Kurs.',
 		missing: 'Noch kein Kurs verfügbar. Gib deinen Kurs ein.',
 	},
+	effect: {
+		none: 'Dein Tagesbudget bleibt gleich.',
+		today: 'Tagesbudget: {{amount}}',
+		tomorrow: 'Ab morgen: {{next}} pro Tag statt {{current}}.',
+		leftover: 'In diesem Monat übrig: {{next}} statt {{current}}.',
+		short: 'Im Budget dieses Monats würden {{amount}} fehlen.',
+	},
 };

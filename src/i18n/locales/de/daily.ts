@@ -42,6 +42,7 @@ export const dailyMessages: Translation<typeof english> = {
 			deposit: '{{amount}} unter Plan: Du hast in den Tresor eingezahlt.',
 			adjustment: '{{amount}} unter Plan: Dein Stand wurde nach unten angepasst.',
 		},
+		lowBalance: 'Nach den heutigen Änderungen bleiben nur {{amount}} bis {{date}}',
 	},
 	closeMonth: {
 		action: '{{month}} abschließen',

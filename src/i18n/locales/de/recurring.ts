@@ -41,12 +41,6 @@ export const recurringMessages: Translation<typeof english> = {
 		firstDue: 'Erstmals fällig am {{date}}',
 		required: 'Wähle, ab wann es zählen soll.',
 	},
-	effect: {
-		today: 'Tagesbudget: {{amount}}',
-		tomorrow: 'Ab morgen: {{amount}} pro Tag',
-		leftover: 'Restbetrag dieses Monats: {{amount}}',
-		shortfall: 'Diesen Monat fehlen dann {{amount}}',
-	},
 	reserve: {
 		thisPeriod: 'Legt {{amount}} im Monat zurück',
 		nextPeriod: 'Legt ab nächstem Monat je {{amount}} zurück',

@@ -34,12 +34,6 @@ export const vaultMessages: Translation<typeof english> = {
 	fixedRate: 'Fester Kurs',
 	convertedOnce:
 		'Der Betrag wird einmal zu diesem Kurs umgerechnet. Spätere Kurse ändern ihn nicht.',
-	effect: {
-		none: 'Dein Tagesbudget bleibt gleich.',
-		tomorrow: 'Ab morgen: {{next}} pro Tag statt {{current}}.',
-		leftover: 'Restbetrag des Monats: {{next}} statt {{current}}.',
-		short: 'Deinem Monatsbudget würden {{amount}} fehlen.',
-	},
 	status: {
 		onTrack: 'Im Plan',
 		behind: 'Im Rückstand',

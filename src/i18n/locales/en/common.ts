@@ -82,4 +82,11 @@ export const commonMessages = {
 		typed: 'Your own rate.',
 		missing: 'No rate is available yet. Type the one you got.',
 	},
+	effect: {
+		none: 'Your daily budget stays the same.',
+		today: 'Today’s fund: {{amount}}',
+		tomorrow: 'From tomorrow: {{next}} a day instead of {{current}}.',
+		leftover: 'Left this month: {{next}} instead of {{current}}.',
+		short: 'This month’s budget would be {{amount}} short.',
+	},
 } as const;

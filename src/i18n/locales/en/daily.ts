@@ -39,6 +39,7 @@ export const dailyMessages = {
 			deposit: '{{amount}} below plan: you saved to the vault.',
 			adjustment: '{{amount}} below plan: your balance was adjusted down.',
 		},
+		lowBalance: 'After today’s changes only {{amount}} is left until {{date}}',
 	},
 	closeMonth: {
 		action: 'Close {{month}}',

@@ -37,12 +37,6 @@ export const recurringMessages = {
 		firstDue: 'First due {{date}}',
 		required: 'Choose when it should start.',
 	},
-	effect: {
-		today: 'Today’s fund: {{amount}}',
-		tomorrow: 'From tomorrow: {{amount}} a day',
-		leftover: 'This month’s leftover: {{amount}}',
-		shortfall: 'Leaves this month {{amount}} short',
-	},
 	reserve: {
 		thisPeriod: 'Sets aside {{amount}} a month',
 		nextPeriod: 'Sets aside {{amount}} a month from next month',

@@ -30,12 +30,6 @@ export const vaultMessages = {
 	balanceAfter: 'New balance',
 	fixedRate: 'Fixed rate',
 	convertedOnce: 'The amount is converted once, at this rate. Later rates never change it.',
-	effect: {
-		none: 'Your daily budget stays the same.',
-		tomorrow: 'From tomorrow: {{next}} a day instead of {{current}}.',
-		leftover: 'This month’s leftover: {{next}} instead of {{current}}.',
-		short: 'This month’s budget would be {{amount}} short.',
-	},
 	status: {
 		onTrack: 'On track',
 		behind: 'Behind',

@@ -85,4 +85,11 @@ export const commonMessages: Translation<typeof english> = {
 		typed: 'Votre propre taux.',
 		missing: 'Aucun taux disponible pour l’instant. Saisissez le vôtre.',
 	},
+	effect: {
+		none: 'Votre budget du jour ne change pas.',
+		today: 'Budget du jour : {{amount}}',
+		tomorrow: 'À partir de demain : {{next}} par jour au lieu de {{current}}.',
+		leftover: 'Reste ce mois-ci : {{next}} au lieu de {{current}}.',
+		short: 'Il manquerait {{amount}} au budget de ce mois.',
+	},
 };

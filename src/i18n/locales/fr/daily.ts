@@ -42,6 +42,7 @@ export const dailyMessages: Translation<typeof english> = {
 			deposit: '{{amount}} de moins que prévu : vous avez déposé au coffre.',
 			adjustment: '{{amount}} de moins que prévu : votre solde a été ajusté à la baisse.',
 		},
+		lowBalance: 'Après les changements du jour, il ne reste que {{amount}} jusqu’au {{date}}',
 	},
 	closeMonth: {
 		action: 'Clôturer {{month}}',

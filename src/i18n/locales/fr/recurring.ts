@@ -41,12 +41,6 @@ export const recurringMessages: Translation<typeof english> = {
 		firstDue: 'Première échéance le {{date}}',
 		required: 'Choisissez à partir de quand compter.',
 	},
-	effect: {
-		today: 'Budget du jour : {{amount}}',
-		tomorrow: 'Dès demain : {{amount}} par jour',
-		leftover: 'Reliquat du mois : {{amount}}',
-		shortfall: 'Il manquerait {{amount}} ce mois-ci',
-	},
 	reserve: {
 		thisPeriod: 'Met de côté {{amount}} par mois',
 		nextPeriod: 'Met de côté {{amount}} par mois dès le mois prochain',

@@ -34,12 +34,6 @@ export const vaultMessages: Translation<typeof english> = {
 	fixedRate: 'Taux figé',
 	convertedOnce:
 		'Le montant est converti une seule fois, à ce taux. Les taux suivants ne le changent pas.',
-	effect: {
-		none: 'Votre budget quotidien ne change pas.',
-		tomorrow: 'Dès demain : {{next}} par jour au lieu de {{current}}.',
-		leftover: 'Reliquat du mois : {{next}} au lieu de {{current}}.',
-		short: 'Il manquerait {{amount}} au budget du mois.',
-	},
 	status: {
 		onTrack: 'En bonne voie',
 		behind: 'En retard',

@@ -85,4 +85,11 @@ export const commonMessages: Translation<typeof english> = {
 		typed: 'Il tuo cambio.',
 		missing: 'Nessun cambio disponibile per ora. Scrivi quello che hai ottenuto.',
 	},
+	effect: {
+		none: 'Il tuo budget giornaliero non cambia.',
+		today: 'Budget di oggi: {{amount}}',
+		tomorrow: 'Da domani: {{next}} al giorno invece di {{current}}.',
+		leftover: 'Resta questo mese: {{next}} invece di {{current}}.',
+		short: 'Al budget di questo mese mancherebbero {{amount}}.',
+	},
 };

@@ -42,6 +42,7 @@ export const dailyMessages: Translation<typeof english> = {
 			deposit: '{{amount}} sotto il piano: hai versato in cassaforte.',
 			adjustment: '{{amount}} sotto il piano: il saldo è stato rettificato in giù.',
 		},
+		lowBalance: 'Dopo le modifiche di oggi restano solo {{amount}} fino al giorno {{date}}',
 	},
 	closeMonth: {
 		action: 'Chiudi {{month}}',

@@ -41,12 +41,6 @@ export const recurringMessages: Translation<typeof english> = {
 		firstDue: 'Prima scadenza: {{date}}',
 		required: 'Scegli da quando deve contare.',
 	},
-	effect: {
-		today: 'Budget di oggi: {{amount}}',
-		tomorrow: 'Da domani: {{amount}} al giorno',
-		leftover: 'Avanzo del mese: {{amount}}',
-		shortfall: 'Questo mese mancherebbero {{amount}}',
-	},
 	reserve: {
 		thisPeriod: 'Accantona {{amount}} al mese',
 		nextPeriod: 'Accantona {{amount}} al mese dal prossimo',

@@ -33,12 +33,6 @@ export const vaultMessages: Translation<typeof english> = {
 	balanceAfter: 'Nuovo saldo',
 	fixedRate: 'Cambio fissato',
 	convertedOnce: 'L’importo è convertito una sola volta, a questo cambio, e non varia più.',
-	effect: {
-		none: 'Il budget giornaliero non cambia.',
-		tomorrow: 'Da domani: {{next}} al giorno invece di {{current}}.',
-		leftover: 'Avanzo del mese: {{next}} invece di {{current}}.',
-		short: 'Al budget del mese mancherebbero {{amount}}.',
-	},
 	status: {
 		onTrack: 'In linea',
 		behind: 'In ritardo',

@@ -85,4 +85,11 @@ export const commonMessages: Translation<typeof english> = {
 		typed: 'Je eigen koers.',
 		missing: 'Er is nog geen koers beschikbaar. Vul je eigen koers in.',
 	},
+	effect: {
+		none: 'Je dagbudget blijft gelijk.',
+		today: 'Dagbudget: {{amount}}',
+		tomorrow: 'Vanaf morgen: {{next}} per dag in plaats van {{current}}.',
+		leftover: 'Deze maand over: {{next}} in plaats van {{current}}.',
+		short: 'Je zou deze maand {{amount}} tekortkomen.',
+	},
 };

@@ -42,6 +42,7 @@ export const dailyMessages: Translation<typeof english> = {
 			deposit: '{{amount}} onder plan: je stortte in de kluis.',
 			adjustment: '{{amount}} onder plan: je saldo is naar beneden bijgesteld.',
 		},
+		lowBalance: 'Na de wijzigingen van vandaag is er nog maar {{amount}} tot en met {{date}}',
 	},
 	closeMonth: {
 		action: 'Sluit {{month}} af',

@@ -41,12 +41,6 @@ export const recurringMessages: Translation<typeof english> = {
 		firstDue: 'Eerste keer op {{date}}',
 		required: 'Kies vanaf wanneer het meetelt.',
 	},
-	effect: {
-		today: 'Dagbudget: {{amount}}',
-		tomorrow: 'Vanaf morgen: {{amount}} per dag',
-		leftover: 'Overschot van deze maand: {{amount}}',
-		shortfall: 'Deze maand kom je dan {{amount}} tekort',
-	},
 	reserve: {
 		thisPeriod: 'Zet {{amount}} per maand opzij',
 		nextPeriod: 'Zet vanaf volgende maand {{amount}} per maand opzij',

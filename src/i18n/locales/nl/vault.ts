@@ -34,12 +34,6 @@ export const vaultMessages: Translation<typeof english> = {
 	fixedRate: 'Vaste koers',
 	convertedOnce:
 		'Het bedrag wordt één keer omgerekend, tegen deze koers. Latere koersen veranderen het niet.',
-	effect: {
-		none: 'Je dagbudget blijft gelijk.',
-		tomorrow: 'Vanaf morgen: {{next}} per dag in plaats van {{current}}.',
-		leftover: 'Overschot van deze maand: {{next}} in plaats van {{current}}.',
-		short: 'Je zou deze maand {{amount}} tekortkomen.',
-	},
 	status: {
 		onTrack: 'Op schema',
 		behind: 'Achter op schema',

@@ -85,4 +85,11 @@ export const commonMessages: Translation<typeof english> = {
 		typed: 'Seu próprio câmbio.',
 		missing: 'Ainda não há câmbio disponível. Digite o que você conseguiu.',
 	},
+	effect: {
+		none: 'Seu orçamento diário não muda.',
+		today: 'Verba de hoje: {{amount}}',
+		tomorrow: 'A partir de amanhã: {{next}} por dia em vez de {{current}}.',
+		leftover: 'Resta neste mês: {{next}} em vez de {{current}}.',
+		short: 'Faltariam {{amount}} no orçamento deste mês.',
+	},
 };

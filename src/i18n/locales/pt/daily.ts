@@ -42,6 +42,7 @@ export const dailyMessages: Translation<typeof english> = {
 			deposit: '{{amount}} abaixo do plano: você guardou no cofre.',
 			adjustment: '{{amount}} abaixo do plano: seu saldo foi ajustado para baixo.',
 		},
+		lowBalance: 'Com as mudanças de hoje, restam só {{amount}} até {{date}}',
 	},
 	closeMonth: {
 		action: 'Fechar {{month}}',

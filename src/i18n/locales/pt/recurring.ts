@@ -41,12 +41,6 @@ export const recurringMessages: Translation<typeof english> = {
 		firstDue: 'Primeira vez em {{date}}',
 		required: 'Escolha quando deve começar.',
 	},
-	effect: {
-		today: 'Verba de hoje: {{amount}}',
-		tomorrow: 'A partir de amanhã: {{amount}} por dia',
-		leftover: 'Sobra deste mês: {{amount}}',
-		shortfall: 'Faltariam {{amount}} neste mês',
-	},
 	reserve: {
 		thisPeriod: 'Reserva {{amount}} por mês',
 		nextPeriod: 'Reserva {{amount}} por mês a partir do próximo',

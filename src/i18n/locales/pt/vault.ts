@@ -33,12 +33,6 @@ export const vaultMessages: Translation<typeof english> = {
 	balanceAfter: 'Novo saldo',
 	fixedRate: 'Câmbio fixado',
 	convertedOnce: 'O valor é convertido uma única vez, por este câmbio, e não muda mais.',
-	effect: {
-		none: 'Seu orçamento diário não muda.',
-		tomorrow: 'A partir de amanhã: {{next}} por dia em vez de {{current}}.',
-		leftover: 'Sobra do mês: {{next}} em vez de {{current}}.',
-		short: 'Faltariam {{amount}} no orçamento do mês.',
-	},
 	status: {
 		onTrack: 'No ritmo',
 		behind: 'Atrasada',
