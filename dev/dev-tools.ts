@@ -25,6 +25,8 @@ export function createDevTools(app: App, services: DevServices): DevTools {
 		app,
 		services,
 		async moveClock(date) {
+			// Real time would have let the pending reschedule run first.
+			await app.notifications.refresh();
 			services.clock.setNow(date);
 			app.localTime.setState(getLocalTime(date));
 			await app.refreshAll();

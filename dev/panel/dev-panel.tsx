@@ -21,7 +21,7 @@ export function DevPanel({ tools }: SectionProps): ReactElement {
 			<ClockSection tools={tools} />
 			<DataSection tools={tools} />
 			<PurchaseSection tools={tools} />
-			<MarketSection />
+			<MarketSection tools={tools} />
 			<BackupSection tools={tools} />
 			<NotificationSection tools={tools} />
 			<SurfaceSection tools={tools} />

@@ -1,21 +1,28 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { ChipGroup } from '@/components/forms/chip-group';
 
 import { DEV_STAND_IN_URL } from '../backend/addresses';
 import { createControlClient, MARKET_MODES, type MarketMode } from '../backend/control-client';
-import { PanelSection } from './panel-section';
+import { PanelSection, type SectionProps } from './panel-section';
 
 const control = createControlClient(DEV_STAND_IN_URL);
 
 const MODE_LABELS = { healthy: 'Healthy', unavailable: '503', hang: 'Hang' };
 
-export function MarketSection(): ReactElement {
+export function MarketSection({ tools }: SectionProps): ReactElement {
+	const { timestamp } = useStore(tools.app.localTime);
 	const [mode, setMode] = useState<MarketMode>();
 
 	useEffect(() => {
 		control.getMode().then(setMode, () => setMode(undefined));
 	}, []);
+
+	// Dates the sources' data by the dev clock.
+	useEffect(() => {
+		if (mode === 'healthy') void control.setPublicationTime(timestamp);
+	}, [mode, timestamp]);
 
 	return (
 		<PanelSection
