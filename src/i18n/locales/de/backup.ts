@@ -32,24 +32,24 @@ export const backupMessages: Translation<typeof english> = {
 	copiesDeleted: 'Kopien gelöscht',
 	problems: {
 		iCloudOff:
-			'iCloud ist nicht verfügbar. Melde dich in den Einstellungen deines Handys an und aktiviere iCloud Drive für Evenday.',
+			'iCloud ist nicht verfügbar. Melde dich in den Einstellungen deines Handys bei iCloud an und aktiviere iCloud Drive für Evenday.',
 		notConnected:
 			'Backups liegen in einem versteckten Ordner in deinem {{provider}}. Deine anderen Dateien sieht Evenday nicht.',
 		signInExpired: 'Evenday hat keinen Zugriff mehr auf {{provider}}. Verbinde es erneut.',
 		signInFailed:
-			'Die Anmeldung bei {{provider}} hat nicht geklappt. Versuch es später noch einmal.',
+			'Die Anmeldung bei {{provider}} hat nicht geklappt. Versuche es später erneut.',
 		offline: '{{provider}} ist nicht erreichbar. Prüfe deine Internetverbindung.',
-		storageFull: 'Dein {{provider}} ist voll. Gib Speicher frei und versuch es noch einmal.',
+		storageFull:
+			'In {{provider}} ist kein Platz mehr. Gib Speicher frei und versuche es erneut.',
 		phoneFull:
-			'Die Kopie wurde nicht gespeichert. Gib Speicher auf diesem Handy frei und versuch es noch einmal.',
-		serviceUnavailable:
-			'{{provider}} antwortet nicht. Versuch es in ein paar Minuten noch einmal.',
+			'Die Kopie wurde nicht gespeichert. Gib Speicher auf diesem Handy frei und versuche es erneut.',
+		serviceUnavailable: '{{provider}} antwortet nicht. Versuche es in ein paar Minuten erneut.',
 		fileNotFound: 'Diese Kopie ist nicht mehr in {{provider}}. Wähle eine andere.',
 		downloadPending:
-			'{{provider}} lädt diese Kopie noch. Bleib online und versuch es in einer Minute noch einmal.',
+			'{{provider}} lädt diese Kopie noch. Bleibe online und versuche es in einer Minute erneut.',
 		recordsDamaged: 'Beschädigte Daten ersetzen nie dein letztes Backup.',
 		recordsUnreadable:
-			'Die Daten auf diesem Handy ließen sich nicht lesen. Versuch es noch einmal oder starte es neu.',
+			'Die Daten auf diesem Handy ließen sich nicht lesen. Versuche es erneut oder starte das Handy neu.',
 		recordsTooLarge:
 			'Deine Daten sind größer als die {{maxSize}}, die in ein Backup passen. Exportiere sie als CSV, um eine Kopie zu haben.',
 	},
@@ -64,7 +64,7 @@ export const backupMessages: Translation<typeof english> = {
 		safetyCopyDetail: 'Sicherheitskopie: {{time}}',
 		safetyCopyRestored: 'Vorherige Daten wiederhergestellt',
 		restored: 'Backup wiederhergestellt',
-		failed: 'Das Backup wurde nicht wiederhergestellt, nichts hat sich geändert. Prüfe den freien Speicher und versuch es noch einmal.',
+		failed: 'Das Backup wurde nicht wiederhergestellt, nichts hat sich geändert. Prüfe den freien Speicher und versuche es erneut.',
 		checking: 'Backup wird geprüft …',
 		restoring: 'Wird wiederhergestellt …',
 		noCopies: 'Keine Backups gefunden',
@@ -124,7 +124,7 @@ export const backupMessages: Translation<typeof english> = {
 		repair: 'Aus Backup reparieren',
 		repaired: 'Daten repariert',
 		repairUnavailable:
-			'Kein Backup passt zu den beschädigten Einträgen. Stelle eine ganze Kopie wieder her oder mach ohne sie weiter.',
+			'Kein Backup passt zu den beschädigten Einträgen. Stelle eine ganze Kopie wieder her oder mache ohne sie weiter.',
 		accept: 'Ohne diese Daten weitermachen',
 		acceptQuestion:
 			'Ohne die beschädigten Daten weitermachen? Deine bisherigen Backups bleiben, und neue werden erstellt.',
@@ -133,7 +133,7 @@ export const backupMessages: Translation<typeof english> = {
 	recovery: {
 		unreadable: {
 			title: 'Deine Daten lassen sich nicht öffnen',
-			detail: 'Der Speicher dieses Handys hat nicht geantwortet. Nichts wurde gelöscht. Versuch es noch einmal oder starte das Handy neu.',
+			detail: 'Der Speicher dieses Handys hat nicht geantwortet. Nichts wurde gelöscht. Versuche es erneut oder starte das Handy neu.',
 		},
 		damaged: {
 			title: 'Deine Daten sind beschädigt',
@@ -143,7 +143,7 @@ export const backupMessages: Translation<typeof english> = {
 			title: 'Aktualisiere Evenday',
 			detail: 'Deine Daten stammen aus einer neueren Evenday-Version. Sie sind unverändert und öffnen sich nach dem Update.',
 		},
-		erase: 'Löschen und neu anfangen',
+		erase: 'Löschen und neu beginnen',
 		eraseQuestion:
 			'Die Evenday-Daten auf diesem Handy löschen? Das lässt sich nicht rückgängig machen. Deine Cloud-Backups bleiben.',
 		eraseConfirm: 'Löschen',
@@ -162,9 +162,9 @@ export const backupMessages: Translation<typeof english> = {
 		},
 		preparing: 'Datei wird erstellt …',
 		unlock: 'Der Export gehört zu Premium',
-		unlockDetail: 'Cloud-Backup und Wiederherstellen sind immer kostenlos.',
+		unlockDetail: 'Cloud-Backup und Wiederherstellung sind immer kostenlos.',
 		footnote: 'Exportierte Dateien sind nicht verschlüsselt. Wer eine bekommt, kann sie lesen.',
-		failed: 'Die Datei wurde nicht erstellt. Prüfe den freien Speicher und versuch es noch einmal.',
+		failed: 'Die Datei wurde nicht erstellt. Prüfe den freien Speicher und versuche es erneut.',
 		damaged:
 			'Einige Einträge sind nicht lesbar, die Datei wäre unvollständig. Repariere sie zuerst unter Backup.',
 	},

@@ -3,7 +3,7 @@ import type { breakdownMessages as english } from '../en/breakdown';
 
 export const breakdownMessages: Translation<typeof english> = {
 	title: 'Berechnung',
-	built: 'So entsteht heute',
+	built: 'So entsteht dein Tagesbudget',
 	parts: {
 		recurringIncome: 'Einnahmen',
 		extraIncome: 'Zusätzliche Einnahmen',
@@ -29,7 +29,7 @@ export const breakdownMessages: Translation<typeof english> = {
 	ifStopNow: 'Wenn du jetzt aufhörst',
 	ifAllUsed: 'Wenn du heute alles ausgibst',
 	alreadyUsed: 'Schon verbraucht',
-	days: 'Jeder Tag im Vergleich',
+	days: 'Ausgaben pro Tag',
 	plan: 'Plan {{amount}}',
 	chartLabel:
 		'Ausgaben pro Tag bei einem Plan von {{plan}}. Tage über Plan: {{above}} von {{total}}.',

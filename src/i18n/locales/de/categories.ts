@@ -9,7 +9,7 @@ export const categoriesMessages: Translation<typeof english> = {
 	archivedSection: 'Archiviert',
 	freeLimit:
 		'{{limit}} Kategorien sind kostenlos, archivierte zählen nicht mit. Mit Premium gibt es kein Limit.',
-	followsLanguage: 'Folgt der App-Sprache, bis du ihn änderst.',
+	followsLanguage: 'Der Name folgt der App-Sprache, bis du ihn änderst.',
 	icon: 'Symbol',
 	archive: 'Archivieren',
 	archiveHint: 'Ihre Einträge bleiben, und du kannst sie zurückholen.',

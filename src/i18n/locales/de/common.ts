@@ -30,7 +30,7 @@ export const commonMessages: Translation<typeof english> = {
 	payDay: 'Zahltag',
 	bills: 'Fixkosten',
 	searchCurrencies: 'Währung suchen',
-	noCurrencyMatch: 'Keine Währung gefunden. Versuch es mit dem Kürzel, etwa USD.',
+	noCurrencyMatch: 'Keine Währung gefunden. Versuche es mit dem Kürzel, etwa USD.',
 	dayOfMonth_ordinal_one: '{{count}}.',
 	dayOfMonth_ordinal_two: '{{count}}.',
 	dayOfMonth_ordinal_few: '{{count}}.',
@@ -40,7 +40,7 @@ export const commonMessages: Translation<typeof english> = {
 	notFound: {
 		title: 'Seite nicht gefunden',
 		message: 'Dieser Link führt zu keiner Seite in Evenday.',
-		action: 'Zu Heute',
+		action: 'Zu „Heute“',
 	},
 	tabs: {
 		daily: 'Heute',

@@ -3,12 +3,12 @@ import type { errorsMessages as english } from '../en/errors';
 
 export const errorsMessages: Translation<typeof english> = {
 	saveFailed:
-		'Speichern hat nicht geklappt, es wurde nichts geändert. Prüfe den freien Speicher und versuch es erneut.',
+		'Speichern hat nicht geklappt, es wurde nichts geändert. Prüfe den freien Speicher und versuche es erneut.',
 	readFailed: 'Diese Daten konnten nicht gelesen werden.',
 	unexpected: 'Hier ist etwas schiefgelaufen. Deine Daten sind sicher.',
 	amount: {
 		empty: 'Gib einen Betrag ein.',
-		malformed: 'Das ist kein Betrag. Verwende Ziffern und ein Komma.',
+		malformed: 'Das ist kein Betrag. Verwende Ziffern und ein Dezimalzeichen.',
 		zero: 'Der Betrag muss größer als null sein.',
 		negative: 'Der Betrag darf nicht negativ sein.',
 		tooLarge: 'Der Betrag darf höchstens {{limit}} sein.',
@@ -18,7 +18,7 @@ export const errorsMessages: Translation<typeof english> = {
 	},
 	decimal: {
 		empty: 'Gib eine Zahl ein.',
-		malformed: 'Das ist keine Zahl. Verwende Ziffern und ein Komma.',
+		malformed: 'Das ist keine Zahl. Verwende Ziffern und ein Dezimalzeichen.',
 		zero: 'Die Zahl muss größer als null sein.',
 		negative: 'Die Zahl darf nicht negativ sein.',
 		tooLarge: 'Diese Zahl ist zu groß.',
@@ -45,8 +45,8 @@ export const errorsMessages: Translation<typeof english> = {
 	walletOverdrawn: 'Damit fiele die Geldbörse unter null. Sie enthält {{available}}.',
 	walletFundsSpent:
 		'Spätere Ausgaben aus dieser Geldbörse wurden mit diesem Geld bewertet. Lösche zuerst diese Ausgaben.',
-	walletNotEmpty: 'Nimm das restliche Geld heraus, bevor du die Geldbörse archivierst.',
-	walletArchived: 'Diese Geldbörse ist archiviert. Hol sie zuerst zurück.',
+	walletNotEmpty: 'Entnimm das restliche Geld, bevor du die Geldbörse archivierst.',
+	walletArchived: 'Diese Geldbörse ist archiviert. Hole sie zuerst zurück.',
 	vaultOverdrawn: 'Damit fiele der Tresor unter null. Er enthält {{available}}.',
 	vaultCurrencyFixed: 'Die Währung des Tresors steht nach der ersten Bewegung fest.',
 	targetDatePast: 'Wähle ein Datum nach heute.',

@@ -14,7 +14,7 @@ export const expensesMessages: Translation<typeof english> = {
 	empty: 'Noch nichts erfasst.',
 	logFirst: 'Erste Ausgabe erfassen',
 	noMatch: 'Kein Eintrag passt zu deiner Suche.',
-	showAll: 'Alle Einträge zeigen',
+	showAll: 'Alle Einträge anzeigen',
 	locked: {
 		action: 'Ältere Einträge mit Premium ansehen',
 		message:

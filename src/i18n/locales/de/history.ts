@@ -40,7 +40,7 @@ export const historyMessages: Translation<typeof english> = {
 	beforeSetup: 'Dieser Monat liegt vor deinem Start mit Evenday und hat deshalb kein Budget.',
 	destinations: {
 		surplus: {
-			vault: 'In den Tresor gelegt',
+			vault: 'In den Tresor eingezahlt',
 			carry: 'Übertragen',
 			none: 'Nicht übernommen',
 		},
@@ -64,12 +64,12 @@ export const historyMessages: Translation<typeof english> = {
 		remaining_other: 'Es sind noch {{count}} Monate offen.',
 		notLogged_one: '{{count}} Tag wurde nicht erfasst.',
 		notLogged_other: '{{count}} Tage wurden nicht erfasst.',
-		actualQuestion: 'Was war am {{date}} abends wirklich übrig?',
+		actualQuestion: 'Was war am Monatsende ({{date}}) wirklich übrig?',
 		actualLabel: 'Was wirklich übrig war',
 		recorded: 'Deine Einträge allein ergeben {{amount}}. Eine Schätzung genügt.',
 		surplus: {
 			question: 'Wohin damit?',
-			vault: 'In den Tresor legen',
+			vault: 'In den Tresor einzahlen',
 			carry: 'In den laufenden Monat übertragen',
 		},
 		deficit: {
@@ -82,7 +82,7 @@ export const historyMessages: Translation<typeof english> = {
 		vaultEffect: 'Danach {{after}} statt {{before}}',
 		vaultBalance: 'Er enthält {{amount}}',
 		footnote:
-			'Ein abgeschlossener Monat lässt sich nicht mehr ändern. Trag Fehlendes vorher nach.',
+			'Ein abgeschlossener Monat lässt sich nicht mehr ändern. Trage Fehlendes vorher nach.',
 	},
 	balance: {
 		sign: 'Im Plus oder im Minus',
@@ -92,7 +92,7 @@ export const historyMessages: Translation<typeof english> = {
 		difference: 'Korrektur',
 		footnote:
 			'In diesem Betrag sind alle bisherigen Ausgaben schon berücksichtigt. Was du später für einen Tag vor heute nachträgst, steht nur im Verlauf.',
-		saved: 'Stand auf {{amount}} gesetzt',
+		saved: 'Saldo auf {{amount}} gesetzt',
 		closeFirst_one:
 			'Schließe zuerst den beendeten Monat ab, damit sein Restbetrag nicht doppelt zählt.',
 		closeFirst_other:

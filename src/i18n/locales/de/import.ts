@@ -6,7 +6,7 @@ export const importMessages: Translation<typeof english> = {
 	chooseFile: 'CSV-Datei wählen',
 	intro: {
 		source: {
-			title: 'Bring deinen Verlauf mit',
+			title: 'Übernimm deinen Verlauf',
 			detail: 'Nimm eine CSV-Datei von deiner Bank, einer anderen Budget-App oder Evenday.',
 		},
 		preview: {
@@ -24,7 +24,7 @@ export const importMessages: Translation<typeof english> = {
 		saving: 'Import läuft',
 	},
 	readFailed:
-		'Die Datei ließ sich nicht lesen. Speichere sie auf diesem Handy und versuch es noch einmal.',
+		'Die Datei ließ sich nicht lesen. Speichere sie auf diesem Handy und versuche es erneut.',
 	refusals: {
 		fileTooLarge:
 			'Diese Datei ist größer als {{maxMegabytes}} MB. Exportiere einen kürzeren Zeitraum.',
@@ -108,7 +108,7 @@ export const importMessages: Translation<typeof english> = {
 		},
 		historyOnly: {
 			label: 'Nur im Verlauf',
-			detail: 'Diese ändern keine Zahl. Sie liegen vor der Einrichtung, vor deinem zuletzt angegebenen Stand oder in einem abgeschlossenen Monat.',
+			detail: 'Diese ändern keinen Betrag. Sie liegen vor der Einrichtung, vor deinem zuletzt angegebenen Saldo oder in einem abgeschlossenen Monat.',
 		},
 		matched: {
 			label: 'Schon erfasst',

@@ -40,8 +40,8 @@ export const onboardingMessages: Translation<typeof english> = {
 	result: {
 		title: 'Alles bereit',
 		description:
-			'Gibst du weniger aus, steigen die nächsten Tage. Gibst du mehr aus, sinken sie.',
-		label: 'Heute kannst du ausgeben',
+			'Gibst du weniger aus, steigt dein Budget für die nächsten Tage. Gibst du mehr aus, sinkt es.',
+		label: 'Heute verfügbar',
 		basis_one: '{{pool}} für {{count}} Tag',
 		basis_other: '{{pool}} für {{count}} Tage',
 		finish: 'Ersten Tag beginnen',

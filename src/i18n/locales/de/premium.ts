@@ -3,7 +3,7 @@ import type { premiumMessages as english } from '../en/premium';
 
 export const premiumMessages: Translation<typeof english> = {
 	title: 'Premium',
-	headline: 'Einmal zahlen, behalten',
+	headline: 'Einmal zahlen, für immer nutzen',
 	pitch: 'Kein Abo, kein Konto und keine Werbung.',
 	ownedHeadline: 'Du hast Premium',
 	owned: 'Danke. Alles hier ist freigeschaltet.',
@@ -49,7 +49,7 @@ export const premiumMessages: Translation<typeof english> = {
 	purchase: 'Premium kaufen',
 	restore: 'Kauf wiederherstellen',
 	status: {
-		waiting: 'Warten auf den Store …',
+		waiting: 'Warten auf den Store …',
 		cancelled: 'Kauf abgebrochen. Es wurde nichts berechnet.',
 		unconfirmed:
 			'Der Store hat den Kauf noch nicht bestätigt. Danach wird Premium sofort freigeschaltet.',
@@ -57,7 +57,7 @@ export const premiumMessages: Translation<typeof english> = {
 			'Kein Kauf gefunden. Prüfe, ob du das Store-Konto nutzt, mit dem du gekauft hast.',
 	},
 	storeFailed:
-		'Der Store konnte das nicht abschließen. Prüfe die Verbindung und versuch es erneut.',
+		'Der Store konnte das nicht abschließen. Prüfe die Verbindung und versuche es erneut.',
 	unavailable: 'In dieser Version von Evenday sind keine Käufe möglich.',
 	footnote:
 		'Der Store zeigt den Preis, bevor du zahlst. Tagesbudget, Tresor, Geldbörsen und Backup sind immer kostenlos.',

@@ -25,8 +25,8 @@ export const recurringMessages: Translation<typeof english> = {
 		income: 'Was du jedes Mal bekommst',
 	},
 	namePlaceholder: {
-		expense: 'Miete, Handy, Versicherung …',
-		income: 'Gehalt, Rente …',
+		expense: 'Miete, Handy, Versicherung …',
+		income: 'Gehalt, Rente …',
 	},
 	dayOfMonth: 'Tag im Monat',
 	nextDue: 'Nächster Termin',
@@ -42,7 +42,7 @@ export const recurringMessages: Translation<typeof english> = {
 		required: 'Wähle, ab wann es zählen soll.',
 	},
 	reserve: {
-		thisPeriod: 'Legt {{amount}} im Monat zurück',
+		thisPeriod: 'Legt {{amount}} pro Monat zurück',
 		nextPeriod: 'Legt ab nächstem Monat je {{amount}} zurück',
 		due: 'Belastet diesen Monat mit {{amount}}',
 		shareHint: 'In gleichen Anteilen bis zur Fälligkeit.',

@@ -19,7 +19,7 @@ export const runwayMessages: Translation<typeof english> = {
 	progress: 'Erfasste Tage',
 	hints: {
 		noAssets: 'Zähle unten eine Anlage mit, um zu sehen, wie lange dein Geld reicht.',
-		unlimited: 'Bei deinen letzten Ausgaben reicht das Geld über 100 Jahre.',
+		unlimited: 'Bei deinen derzeitigen Ausgaben reicht das Geld über 100 Jahre.',
 	},
 	average: {
 		title: 'So entsteht der Durchschnitt',

@@ -25,7 +25,7 @@ export const settingsMessages: Translation<typeof english> = {
 		question:
 			'Alle Daten auf diesem Handy löschen? Das lässt sich nicht rückgängig machen. Deine Cloud-Kopien bleiben erhalten; du kannst sie vorher unter Backup löschen.',
 		confirm: 'Löschen',
-		failed: 'Deine Daten konnten nicht gelöscht werden. Versuch es erneut.',
+		failed: 'Deine Daten konnten nicht gelöscht werden. Versuche es erneut.',
 	},
 	payDay: {
 		longer_one: '{{count}} Tag länger',

@@ -11,10 +11,10 @@ export const walletsMessages: Translation<typeof english> = {
 	currencyFixed: 'Die Währung einer Geldbörse steht nach der ersten Bewegung fest.',
 	totalCost: 'Zu deinen Kursen',
 	howToPay:
-		'Wähle die Geldbörse beim Eintragen einer Ausgabe unter „{{paidFrom}}“. Dein Tagesbudget bleibt gleich.',
-	balance: 'Stand',
+		'Wähle die Geldbörse beim Erfassen einer Ausgabe unter „{{paidFrom}}“. Dein Tagesbudget bleibt gleich.',
+	balance: 'Saldo',
 	cost: 'Zu deinem Kurs',
-	averageRate: 'Kurs im Schnitt',
+	averageRate: 'Mittlerer Kurs',
 	noMovements: 'Noch nichts da. Lade die Geldbörse auf, um zu starten.',
 	actions: {
 		transferIn: 'Aufladen',
@@ -29,7 +29,7 @@ export const walletsMessages: Translation<typeof english> = {
 	sent: 'Gesendet',
 	received: 'Erhalten',
 	hints: {
-		transferIn: 'Zähl Gebühren zum gesendeten Betrag, dann stimmt dein Kurs.',
+		transferIn: 'Zähle Gebühren zum gesendeten Betrag, dann stimmt dein Kurs.',
 		extra: 'Gefundenes Geld oder ein Geschenk.',
 		transferOut: 'Übriges Geld verlässt die Geldbörse zu dem, was es dich gekostet hat.',
 	},
@@ -50,7 +50,7 @@ export const walletsMessages: Translation<typeof english> = {
 	archive: {
 		section: 'Archiviert',
 		action: 'Geldbörse archivieren',
-		done: '{{name}} archiviert',
+		done: '„{{name}}“ archiviert',
 		notice: 'Diese Geldbörse ist archiviert. Ihr Verlauf bleibt erhalten.',
 		bringBack: 'Zurückholen',
 	},

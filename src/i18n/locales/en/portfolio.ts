@@ -36,8 +36,10 @@ export const portfolioMessages = {
 		wallet: 'Wallet',
 	},
 	shares_one: '{{quantity}} share',
+	shares_many: '{{quantity}} shares',
 	shares_other: '{{quantity}} shares',
 	coins_one: '{{quantity}} coin',
+	coins_many: '{{quantity}} coins',
 	coins_other: '{{quantity}} coins',
 	status: {
 		noPrice: 'No price yet',

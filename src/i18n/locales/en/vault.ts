@@ -13,7 +13,7 @@ export const vaultMessages = {
 		withdraw: 'Withdrawal',
 	},
 	leftoverOf: '{{month}}’s leftover',
-	deficitOf: '{{month}}’s overspending',
+	deficitOf: '{{month}}’s shortfall',
 	added: {
 		opening: 'Added {{amount}} of savings',
 		deposit: 'Deposited {{amount}}',

@@ -47,7 +47,7 @@ export const walletsMessages = {
 	archive: {
 		section: 'Archived',
 		action: 'Archive this wallet',
-		done: 'Archived {{name}}',
+		done: 'Archived “{{name}}”',
 		notice: 'This wallet is archived. Its history stays.',
 		bringBack: 'Bring it back',
 	},

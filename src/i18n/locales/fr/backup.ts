@@ -11,7 +11,7 @@ export const backupMessages: Translation<typeof english> = {
 		notConnected: 'Sauvegarde non connectée',
 		off: 'Sauvegardes désactivées',
 	},
-	activeDetail: 'Une copie part vers votre {{provider}} après chaque modification.',
+	activeDetail: 'Une copie est enregistrée sur votre {{provider}} après chaque modification.',
 	offDetail:
 		'Vos modifications ne restent que sur ce téléphone. Si vous le perdez, elles seront perdues.',
 	automatic: 'Sauvegarde automatique',
@@ -27,9 +27,9 @@ export const backupMessages: Translation<typeof english> = {
 	usePhoneData: 'Utiliser les données du téléphone',
 	usePhoneDataDetail: 'Elles deviennent la dernière sauvegarde',
 	phoneDataKept: 'Données du téléphone conservées',
-	deleteAll: 'Supprimer toutes les copies en ligne',
+	deleteAll: 'Supprimer toutes les copies du cloud',
 	deleteAllQuestion:
-		'Supprimer toutes les sauvegardes Evenday sur {{provider}}, y compris celles d’autres téléphones ? C’est définitif. Ce téléphone garde ses données et les sauvegardes sont désactivées.',
+		'Supprimer toutes les sauvegardes Evenday sur {{provider}}, y compris celles d’autres téléphones ? C’est irréversible. Ce téléphone garde ses données et les sauvegardes sont désactivées.',
 	copiesDeleted: 'Copies supprimées',
 	problems: {
 		iCloudOff:
@@ -78,8 +78,9 @@ export const backupMessages: Translation<typeof english> = {
 		showOlder_other: 'Afficher {{count}} copies antérieures',
 		deleteGroup_one: 'Supprimer cette copie',
 		deleteGroup_other: 'Supprimer ces copies',
-		deleteGroupQuestion_one: 'Supprimer {{count}} copie sur {{provider}} ? C’est définitif.',
-		deleteGroupQuestion_other: 'Supprimer {{count}} copies sur {{provider}} ? C’est définitif.',
+		deleteGroupQuestion_one: 'Supprimer {{count}} copie sur {{provider}} ? C’est irréversible.',
+		deleteGroupQuestion_other:
+			'Supprimer {{count}} copies sur {{provider}} ? C’est irréversible.',
 		listTitle: 'Vos sauvegardes',
 	},
 	size: {
@@ -142,7 +143,7 @@ export const backupMessages: Translation<typeof english> = {
 		},
 		erase: 'Effacer et repartir de zéro',
 		eraseQuestion:
-			'Effacer les données d’Evenday sur ce téléphone ? C’est définitif. Vos sauvegardes en ligne sont conservées.',
+			'Effacer les données d’Evenday sur ce téléphone ? C’est irréversible. Vos sauvegardes dans le cloud sont conservées.',
 		eraseConfirm: 'Effacer',
 	},
 	export: {
@@ -159,7 +160,7 @@ export const backupMessages: Translation<typeof english> = {
 		},
 		preparing: 'Préparation du fichier…',
 		unlock: 'L’export fait partie de Premium',
-		unlockDetail: 'La sauvegarde et la restauration restent gratuites.',
+		unlockDetail: 'La sauvegarde et la restauration sont toujours gratuites.',
 		footnote:
 			'Les fichiers exportés ne sont pas chiffrés. Toute personne qui en reçoit un peut le lire.',
 		failed: 'Le fichier n’a pas pu être créé. Vérifiez l’espace libre du téléphone et réessayez.',

@@ -3,7 +3,7 @@ import type { breakdownMessages as english } from '../en/breakdown';
 
 export const breakdownMessages: Translation<typeof english> = {
 	title: 'Détail',
-	built: 'Le calcul du jour',
+	built: 'Calcul du budget du jour',
 	parts: {
 		recurringIncome: 'Revenus',
 		extraIncome: 'Revenus ponctuels',
@@ -12,7 +12,7 @@ export const breakdownMessages: Translation<typeof english> = {
 		reserved: 'Mis de côté pour des charges à venir',
 		released: 'Mis de côté les mois précédents',
 		spreadCosts: 'Part des achats étalés',
-		startingBalance: 'Avant vos débuts',
+		startingBalance: 'Avant le démarrage',
 		adjustments: 'Ajustements',
 		deposits: 'Déposé au coffre',
 		spent: 'Dépensé avant aujourd’hui',
@@ -29,12 +29,12 @@ export const breakdownMessages: Translation<typeof english> = {
 	ifStopNow: 'Si vous arrêtez maintenant',
 	ifAllUsed: 'Si vous dépensez tout aujourd’hui',
 	alreadyUsed: 'Déjà dépensé',
-	days: 'Chaque jour face au plan',
-	plan: 'Plan {{amount}}',
+	days: 'Dépenses par jour',
+	plan: 'Prévu : {{amount}}',
 	chartLabel:
-		'Dépenses par jour face à un plan de {{plan}}. Jours au-dessus du plan : {{above}} sur {{total}}.',
+		'Dépenses par jour, pour un montant prévu de {{plan}}. Jours au-dessus : {{above}} sur {{total}}.',
 	dayFund: 'Budget {{amount}}',
-	underPlan: '{{amount}} sous le plan',
-	overPlan: '{{amount}} au-dessus du plan',
-	onPlan: 'Dans le plan',
+	underPlan: '{{amount}} de moins que prévu',
+	overPlan: '{{amount}} de plus que prévu',
+	onPlan: 'Comme prévu',
 };

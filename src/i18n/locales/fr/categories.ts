@@ -9,7 +9,7 @@ export const categoriesMessages: Translation<typeof english> = {
 	archivedSection: 'Archivées',
 	freeLimit:
 		'La version gratuite comprend {{limit}} catégories, hors archives. Premium est sans limite.',
-	followsLanguage: 'Suit la langue de l’app tant qu’il n’est pas modifié.',
+	followsLanguage: 'Le nom suit la langue de l’app tant que vous ne le modifiez pas.',
 	icon: 'Icône',
 	archive: 'Archiver',
 	archiveHint: 'Ses opérations sont conservées et vous pourrez la réactiver.',

@@ -36,7 +36,7 @@ export const commonMessages: Translation<typeof english> = {
 	dayOfMonth_ordinal_few: 'Le {{count}}',
 	dayOfMonth_ordinal_many: 'Le {{count}}',
 	dayOfMonth_ordinal_other: 'Le {{count}}',
-	notLogged: 'Non saisi',
+	notLogged: 'Sans saisie',
 	notFound: {
 		title: 'Page introuvable',
 		message: 'Ce lien ne mène à aucun écran d’Evenday.',
@@ -86,7 +86,7 @@ export const commonMessages: Translation<typeof english> = {
 		missing: 'Aucun taux disponible pour l’instant. Saisissez le vôtre.',
 	},
 	effect: {
-		none: 'Votre budget du jour ne change pas.',
+		none: 'Votre budget quotidien ne change pas.',
 		today: 'Budget du jour : {{amount}}',
 		tomorrow: 'À partir de demain : {{next}} par jour au lieu de {{current}}.',
 		leftover: 'Reste ce mois-ci : {{next}} au lieu de {{current}}.',

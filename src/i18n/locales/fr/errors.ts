@@ -8,7 +8,7 @@ export const errorsMessages: Translation<typeof english> = {
 	unexpected: 'Un problème est survenu sur cet écran. Vos données sont intactes.',
 	amount: {
 		empty: 'Saisissez un montant.',
-		malformed: 'Ce n’est pas un montant. Utilisez des chiffres et une seule virgule.',
+		malformed: 'Ce n’est pas un montant. Utilisez des chiffres et un seul séparateur décimal.',
 		zero: 'Le montant doit être supérieur à zéro.',
 		negative: 'Le montant ne peut pas être négatif.',
 		tooLarge: 'Le montant ne peut pas dépasser {{limit}}.',
@@ -18,7 +18,7 @@ export const errorsMessages: Translation<typeof english> = {
 	},
 	decimal: {
 		empty: 'Saisissez un nombre.',
-		malformed: 'Ce n’est pas un nombre. Utilisez des chiffres et une seule virgule.',
+		malformed: 'Ce n’est pas un nombre. Utilisez des chiffres et un seul séparateur décimal.',
 		zero: 'Le nombre doit être supérieur à zéro.',
 		negative: 'Le nombre ne peut pas être négatif.',
 		tooLarge: 'Ce nombre est trop grand.',
@@ -45,7 +45,7 @@ export const errorsMessages: Translation<typeof english> = {
 	walletOverdrawn: 'Le porte-monnaie passerait sous zéro. Il contient {{available}}.',
 	walletFundsSpent:
 		'Des dépenses ultérieures de ce porte-monnaie ont été calculées avec cet argent. Supprimez-les d’abord.',
-	walletNotEmpty: 'Sortez l’argent restant avant d’archiver ce porte-monnaie.',
+	walletNotEmpty: 'Retirez l’argent restant avant d’archiver ce porte-monnaie.',
 	walletArchived: 'Ce porte-monnaie est archivé. Réactivez-le d’abord.',
 	vaultOverdrawn: 'Le coffre passerait sous zéro. Il contient {{available}}.',
 	vaultCurrencyFixed: 'La devise du coffre est fixée dès le premier mouvement.',

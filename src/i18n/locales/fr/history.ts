@@ -13,7 +13,7 @@ export const historyMessages: Translation<typeof english> = {
 		running: 'Ce mois-ci',
 		ended: 'À clôturer',
 		closed: 'Clôturé',
-		beforeSetup: 'Avant vos débuts',
+		beforeSetup: 'Avant le démarrage',
 	},
 	dayCounts: {
 		under_one: '{{count}} jour dans le budget',
@@ -55,7 +55,7 @@ export const historyMessages: Translation<typeof english> = {
 	previousAmount: '{{month}} : {{amount}}',
 	noCategory: 'Sans catégorie',
 	categoriesHint:
-		'Inclut les opérations de porte-monnaie, étalées ou d’historique seul, qui ne comptent pas comme dépenses du jour.',
+		'Inclut les opérations des porte-monnaie, celles étalées et celles qui ne figurent que dans l’historique. Elles ne comptent pas comme dépenses du jour.',
 	noEntries: 'Aucune opération pour ce mois',
 	close: {
 		title: 'Clôturer le mois',
@@ -66,7 +66,7 @@ export const historyMessages: Translation<typeof english> = {
 		notLogged_other: '{{count}} jours sont restés sans saisie.',
 		actualQuestion: 'Que restait-il vraiment au soir du {{date}} ?',
 		actualLabel: 'Ce qu’il restait vraiment',
-		recorded: 'Vos seules opérations donnent {{amount}}. Une estimation suffit.',
+		recorded: 'Vos opérations donnent {{amount}}. Une estimation suffit.',
 		surplus: {
 			question: 'Qu’en faire ?',
 			vault: 'Déposer au coffre',

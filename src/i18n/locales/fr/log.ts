@@ -4,7 +4,7 @@ import type { logMessages as english } from '../en/log';
 export const logMessages: Translation<typeof english> = {
 	kind: 'Type d’opération',
 	entry: 'Opération',
-	paidFrom: 'Payé depuis',
+	paidFrom: 'Payé avec',
 	refundedTo: 'Reversé sur',
 	mainBudget: 'Budget principal',
 	spread: {
@@ -20,7 +20,7 @@ export const logMessages: Translation<typeof english> = {
 		tomorrow: 'Reste {{remaining}} aujourd’hui · demain {{next}}',
 		leftover: 'Reste {{remaining}} aujourd’hui · reliquat {{next}}',
 		share: '{{amount}} par mois',
-		wallet: 'Le chiffre du jour ne change pas',
+		wallet: 'Le budget du jour ne change pas',
 		future: 'Comptera le {{date}}',
 		historyOnly: 'Historique seulement : votre solde inclut déjà cette date',
 	},

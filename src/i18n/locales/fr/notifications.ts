@@ -12,7 +12,7 @@ export const notificationsMessages: Translation<typeof english> = {
 		failed: 'Cela n’a pas fonctionné. Autorisez les notifications d’Evenday dans les réglages du téléphone.',
 	},
 	morning: {
-		name: 'Budget du matin',
+		name: 'Point du matin',
 		hint: 'Ce que vous pouvez dépenser, chaque jour à {{time}}',
 	},
 	weekly: {

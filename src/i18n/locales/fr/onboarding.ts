@@ -15,7 +15,7 @@ export const onboardingMessages: Translation<typeof english> = {
 		label: 'Revenu net',
 		nextPayDay: 'Prochaine paie',
 		monthlyHint: 'Votre mois commence le jour de paie, ou le 28 au plus tard.',
-		weeklyHint: 'Votre mois commence le 1er et compte toutes ses paies.',
+		weeklyHint: 'Votre mois commence le 1er et compte toutes les paies qui y tombent.',
 		none: 'Je n’ai pas de revenu régulier',
 	},
 	bills: {
@@ -39,7 +39,8 @@ export const onboardingMessages: Translation<typeof english> = {
 	},
 	result: {
 		title: 'Tout est prêt',
-		description: 'Dépensez moins et les jours suivants montent. Dépensez plus et ils baissent.',
+		description:
+			'Si vous dépensez moins, le budget des jours suivants augmente. Si vous dépensez plus, il baisse.',
 		label: 'À dépenser aujourd’hui',
 		basis_one: '{{pool}} pour {{count}} jour',
 		basis_other: '{{pool}} sur {{count}} jours',

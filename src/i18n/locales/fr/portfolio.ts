@@ -39,8 +39,10 @@ export const portfolioMessages: Translation<typeof english> = {
 		wallet: 'Porte-monnaie',
 	},
 	shares_one: '{{quantity}} titre',
+	shares_many: '{{quantity}} titres',
 	shares_other: '{{quantity}} titres',
 	coins_one: '{{quantity}} unité',
+	coins_many: '{{quantity}} unités',
 	coins_other: '{{quantity}} unités',
 	status: {
 		noPrice: 'Pas encore de cours',
@@ -57,7 +59,7 @@ export const portfolioMessages: Translation<typeof english> = {
 	noDisplayRate:
 		'Faute de taux pour {{currency}}, les actifs sont affichés dans votre devise principale.',
 	premium: {
-		action: 'Obtenir les cours en direct',
+		action: 'Activer les cours automatiques',
 		message: 'Premium tient actions et cryptos à jour.',
 	},
 	currency: {
@@ -72,7 +74,7 @@ export const portfolioMessages: Translation<typeof english> = {
 		title: 'Archivés',
 		action: 'Archiver l’actif',
 		done: 'Archivé. Son historique est conservé.',
-		restore: 'Désarchiver {{name}}',
+		restore: 'Réactiver {{name}}',
 	},
 	form: {
 		type: 'Type d’actif',
@@ -96,8 +98,8 @@ export const portfolioMessages: Translation<typeof english> = {
 		symbolUnknown: 'La source des cours ne connaît pas {{symbol}}. Vérifiez le symbole.',
 		enterValue: 'Saisir la valeur moi-même',
 		checking: 'Recherche du cours…',
-		livePrice: 'Cours en direct',
-		livePriceHint: 'Automatique, différé possible',
+		livePrice: 'Cours automatique',
+		livePriceHint: 'Actualisé tout seul, différé possible',
 		livePricePremium: 'Inclus dans Premium',
 	},
 	newAsset: 'Nouvel actif',

@@ -9,13 +9,13 @@ export const premiumMessages: Translation<typeof english> = {
 	owned: 'Merci. Tout ce qui suit est débloqué.',
 	reasons: {
 		recurringItems:
-			'La version gratuite permet {{recurringItems}} éléments récurrents. Le vôtre est conservé et sera enregistré après l’achat.',
+			'La version gratuite comprend {{recurringItems}} éléments récurrents. Le vôtre est conservé et sera enregistré après l’achat.',
 		categories:
-			'La version gratuite permet {{categories}} catégories. La vôtre est conservée et sera enregistrée après l’achat.',
+			'La version gratuite comprend {{categories}} catégories. La vôtre est conservée et sera enregistrée après l’achat.',
 		history:
 			'La version gratuite affiche les {{historyMonths}} derniers mois. Vos mois précédents sont toujours là.',
-		prices: 'Les cours automatiques font partie de Premium. Sans lui, vous saisissez la valeur de chaque actif.',
-		export: 'L’export fait partie de Premium. La sauvegarde et la restauration restent gratuites.',
+		prices: 'Les cours automatiques font partie de Premium. Sinon, vous saisissez la valeur de chaque actif.',
+		export: 'L’export fait partie de Premium. La sauvegarde et la restauration sont toujours gratuites.',
 		widgets:
 			'Les widgets sont gratuits les {{trialDays}} premiers jours. Avec Premium, vous les gardez.',
 	},
@@ -31,7 +31,7 @@ export const premiumMessages: Translation<typeof english> = {
 		},
 		history: {
 			title: 'Historique illimité',
-			detail: 'Consultez et recherchez tous vos mois',
+			detail: 'Tous vos mois, recherche comprise',
 		},
 		prices: {
 			title: 'Cours automatiques',
@@ -43,7 +43,7 @@ export const premiumMessages: Translation<typeof english> = {
 		},
 		widgets: {
 			title: 'Widgets',
-			detail: 'Sur l’écran d’accueil et verrouillé',
+			detail: 'Écran d’accueil et écran verrouillé',
 		},
 	},
 	purchase: 'Acheter Premium',
@@ -56,8 +56,9 @@ export const premiumMessages: Translation<typeof english> = {
 		nothingToRestore:
 			'Aucun achat trouvé. Vérifiez que vous utilisez le compte ayant servi à l’achat.',
 	},
-	storeFailed: 'La boutique n’a pas pu terminer. Vérifiez votre connexion et réessayez.',
+	storeFailed:
+		'La boutique n’a pas pu traiter la demande. Vérifiez votre connexion et réessayez.',
 	unavailable: 'Les achats sont indisponibles dans cette version d’Evenday.',
 	footnote:
-		'La boutique affiche le prix avant le paiement. Le budget du jour, le coffre, les porte-monnaie et la sauvegarde restent gratuits.',
+		'La boutique affiche le prix avant le paiement. Le budget du jour, le coffre, les porte-monnaie et la sauvegarde sont toujours gratuits.',
 };

@@ -44,7 +44,7 @@ export const recurringMessages: Translation<typeof english> = {
 	reserve: {
 		thisPeriod: 'Met de côté {{amount}} par mois',
 		nextPeriod: 'Met de côté {{amount}} par mois dès le mois prochain',
-		due: 'Pèse {{amount}} sur ce mois',
+		due: 'Prélève {{amount}} ce mois-ci',
 		shareHint: 'À parts égales jusqu’à l’échéance.',
 		dueHint: 'L’échéance tombe ce mois-ci et rien n’a encore été mis de côté.',
 		soFar: 'Déjà mis de côté les mois précédents : {{amount}}.',

@@ -13,10 +13,10 @@ export const runwayMessages: Translation<typeof english> = {
 		unlimited: 'Pas de fin en vue',
 	},
 	missingDays_one:
-		'Notez vos dépenses encore {{count}} jour pour savoir combien de temps votre argent durera.',
+		'Saisissez vos dépenses encore {{count}} jour pour savoir combien de temps votre argent durera.',
 	missingDays_other:
-		'Notez vos dépenses encore {{count}} jours pour savoir combien de temps votre argent durera.',
-	progress: 'Jours notés',
+		'Saisissez vos dépenses encore {{count}} jours pour savoir combien de temps votre argent durera.',
+	progress: 'Jours de saisie',
 	hints: {
 		noAssets: 'Incluez un actif ci-dessous pour savoir combien de temps votre argent durera.',
 		unlimited: 'À votre rythme récent, l’argent durerait plus de 100 ans.',
@@ -24,7 +24,7 @@ export const runwayMessages: Translation<typeof english> = {
 	average: {
 		title: 'Calcul de la moyenne',
 		everyday: 'Dépenses courantes',
-		everydayHint: '{{amount}} sur {{days}} jours notés',
+		everydayHint: '{{amount}} sur {{days}} jours de saisie',
 		billsHint: '{{amount}} sur les {{days}} jours du mois',
 		total: 'Moyenne par jour',
 		note: 'Porte sur les 30 derniers jours complets au plus, porte-monnaie compris et remboursements déduits.',

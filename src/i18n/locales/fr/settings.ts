@@ -3,7 +3,7 @@ import type { settingsMessages as english } from '../en/settings';
 
 export const settingsMessages: Translation<typeof english> = {
 	groups: {
-		app: 'Application',
+		app: 'App',
 		data: 'Vos données',
 		about: 'À propos d’Evenday',
 	},
@@ -35,7 +35,7 @@ export const settingsMessages: Translation<typeof english> = {
 		nextStart: 'Début du mois suivant',
 		lateDay: 'Un mois commence au plus tard le 28',
 		footnote:
-			'Votre paie mensuelle passe au nouveau jour. Le mois en cours s’allonge ou raccourcit en conséquence, et supporte toutes les charges qui y tombent. Les mois passés ne changent pas.',
+			'Votre paie mensuelle passe au nouveau jour. Le mois en cours s’allonge ou raccourcit en conséquence et couvre toutes les charges qui y tombent. Les mois passés ne changent pas.',
 	},
 	privacy: {
 		title: 'Confidentialité',
@@ -46,14 +46,14 @@ export const settingsMessages: Translation<typeof english> = {
 		},
 		backup: {
 			title: 'Sauvegarde',
-			body: 'Si la sauvegarde est activée, les copies vont directement de ce téléphone vers votre iCloud ou Google Drive, protégées par ce compte ; Evenday n’ajoute pas de mot de passe. Pour Drive, le serveur d’Evenday transmet les jetons de connexion entre l’application et Google, sans les conserver.',
+			body: 'Si la sauvegarde est activée, les copies vont directement de ce téléphone vers votre iCloud ou Google Drive, protégées par ce compte ; Evenday n’ajoute pas de mot de passe. Pour Drive, le serveur d’Evenday transmet les jetons de connexion entre l’app et Google, sans les conserver.',
 		},
 		market: {
 			title: 'Taux et cours',
-			body: 'Dès que vous utilisez une deuxième devise, l’application demande les taux au serveur d’Evenday, par une requête identique pour tous. Avec Premium, elle envoie aussi les symboles de vos actions et cryptos, jamais les quantités. Comme tout serveur, il voit l’adresse IP de votre téléphone.',
+			body: 'Dès que vous utilisez une deuxième devise, l’app demande les taux au serveur d’Evenday, par une requête identique pour tous. Avec Premium, elle envoie aussi les symboles de vos actions et cryptos, jamais les quantités. Comme tout serveur, il voit l’adresse IP de votre téléphone.',
 		},
 		surfaces: {
-			title: 'Hors de l’application',
+			title: 'Hors de l’app',
 			body: 'Les notifications, les widgets et la montre reçoivent leurs chiffres de ce téléphone et peuvent les afficher quand il est verrouillé. Ce que vous dites à un assistant vocal est traité par son éditeur.',
 		},
 		purchases: {

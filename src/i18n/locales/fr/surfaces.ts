@@ -48,20 +48,20 @@ export const surfacesMessages: Translation<typeof english> = {
 	guides: {
 		iosHome: {
 			title: 'Écran d’accueil',
-			summary: 'Le reste du jour, et + pour saisir',
-			step1: 'Maintenez le doigt sur l’écran d’accueil, puis touchez Modifier et Ajouter un widget.',
-			step2: 'Choisissez Evenday et une taille. Le format large ajoute demain et vos catégories récentes.',
+			summary: 'Ce qu’il reste aujourd’hui, et + pour saisir',
+			step1: 'Maintenez le doigt sur l’écran d’accueil, puis touchez « Modifier » et « Ajouter un widget ».',
+			step2: 'Choisissez Evenday et une taille. Le format large ajoute le budget de demain et vos catégories récentes.',
 		},
 		lockScreen: {
 			title: 'Écran verrouillé',
 			summary: 'Visible sans déverrouiller',
-			step1: 'Maintenez le doigt sur l’écran verrouillé, touchez Personnaliser, puis la zone des widgets.',
+			step1: 'Maintenez le doigt sur l’écran verrouillé, touchez « Personnaliser », puis la zone des widgets.',
 			step2: 'Choisissez Evenday, puis ajoutez « Reste aujourd’hui », le bouton + ou les deux.',
 		},
 		watchFace: {
 			title: 'Cadran de la montre',
 			summary: 'Ce qu’il reste, au poignet',
-			step1: 'Maintenez le doigt sur le cadran, touchez Modifier et balayez jusqu’aux complications.',
+			step1: 'Maintenez le doigt sur le cadran, touchez « Modifier » et balayez jusqu’aux complications.',
 			step2: 'Touchez-en une et choisissez Evenday.',
 		},
 		siri: {
@@ -73,13 +73,13 @@ export const surfacesMessages: Translation<typeof english> = {
 		control: {
 			title: 'Centre de contrôle',
 			summary: 'Saisissez depuis n’importe quelle app',
-			step1: 'À partir d’iOS 18, ouvrez le centre de contrôle, puis touchez + et Ajouter une commande.',
+			step1: 'À partir d’iOS 18, ouvrez le centre de contrôle, puis touchez + et « Ajouter une commande ».',
 			step2: 'Cherchez Evenday et choisissez « Nouvelle dépense ».',
 		},
 		actionButton: {
 			title: 'Bouton Action',
 			summary: 'Saisissez sans ouvrir l’app',
-			step1: 'Dans les Réglages de l’iPhone, ouvrez Bouton Action et balayez jusqu’à Raccourci.',
+			step1: 'Dans les Réglages de l’iPhone, ouvrez « Bouton Action » et balayez jusqu’à « Raccourci ».',
 			step2: 'Choisissez Evenday, puis « Saisir une dépense ». L’action figure aussi dans l’app Raccourcis.',
 		},
 		watchApp: {
@@ -90,9 +90,9 @@ export const surfacesMessages: Translation<typeof english> = {
 		},
 		androidHome: {
 			title: 'Écran d’accueil',
-			summary: 'Le reste du jour, et + pour saisir',
-			step1: 'Appuyez longuement sur l’écran d’accueil, puis sur Widgets.',
-			step2: 'Faites glisser Evenday à sa place. Agrandissez-le pour voir aussi demain.',
+			summary: 'Ce qu’il reste aujourd’hui, et + pour saisir',
+			step1: 'Appuyez longuement sur l’écran d’accueil, puis sur « Widgets ».',
+			step2: 'Faites glisser Evenday à sa place. Agrandissez-le pour voir aussi le budget de demain.',
 		},
 		tile: {
 			title: 'Réglages rapides',

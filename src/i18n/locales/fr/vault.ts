@@ -16,7 +16,7 @@ export const vaultMessages: Translation<typeof english> = {
 		withdraw: 'Retrait',
 	},
 	leftoverOf: 'Reliquat ({{month}})',
-	deficitOf: 'Dépassement ({{month}})',
+	deficitOf: 'Déficit ({{month}})',
 	added: {
 		opening: 'Épargne ajoutée : {{amount}}',
 		deposit: 'Déposé : {{amount}}',

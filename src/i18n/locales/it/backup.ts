@@ -15,7 +15,7 @@ export const backupMessages: Translation<typeof english> = {
 	offDetail: 'Le nuove modifiche restano solo su questo telefono. Se lo perdi, andranno perse.',
 	automatic: 'Backup automatico',
 	lastBackup: 'Ultimo backup',
-	noneYet: 'Nessuno',
+	noneYet: 'Ancora nessuno',
 	retention:
 		'Evenday conserva l’ultima copia, una al giorno per due settimane e una al mese per un anno.',
 	connect: 'Collega {{provider}}',
@@ -47,7 +47,7 @@ export const backupMessages: Translation<typeof english> = {
 		recordsDamaged: 'I dati danneggiati non sostituiscono mai l’ultimo backup.',
 		recordsUnreadable: 'Impossibile leggere i dati su questo telefono. Riprova o riavvialo.',
 		recordsTooLarge:
-			'I tuoi dati superano i {{maxSize}} di un backup. Esportali in CSV per tenerne una copia.',
+			'I tuoi dati superano il limite di {{maxSize}} per un backup. Esportali in CSV per tenerne una copia.',
 	},
 	restore: {
 		band: 'Ripristina',

@@ -3,13 +3,13 @@ import type { breakdownMessages as english } from '../en/breakdown';
 
 export const breakdownMessages: Translation<typeof english> = {
 	title: 'Dettaglio',
-	built: 'Come si calcola oggi',
+	built: 'Calcolo del budget di oggi',
 	parts: {
 		recurringIncome: 'Entrate',
 		extraIncome: 'Entrate extra',
 		spreadIncome: 'Quota di entrate ripartite',
 		bills: 'Spese fisse',
-		reserved: 'Accantonato per spese future',
+		reserved: 'Accantonato per spese fisse future',
 		released: 'Accantonato nei mesi scorsi',
 		spreadCosts: 'Quota di acquisti ripartiti',
 		startingBalance: 'Prima di iniziare',
@@ -29,7 +29,7 @@ export const breakdownMessages: Translation<typeof english> = {
 	ifStopNow: 'Se ti fermi ora',
 	ifAllUsed: 'Se oggi usi tutto',
 	alreadyUsed: 'Già usato',
-	days: 'Ogni giorno e il piano',
+	days: 'Spese per giorno',
 	plan: 'Piano {{amount}}',
 	chartLabel:
 		'Spesa giornaliera rispetto a un piano di {{plan}}. Giorni sopra il piano: {{above}} su {{total}}.',

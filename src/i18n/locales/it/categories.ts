@@ -9,7 +9,7 @@ export const categoriesMessages: Translation<typeof english> = {
 	archivedSection: 'Archiviate',
 	freeLimit:
 		'La versione gratuita include {{limit}} categorie, escluse quelle archiviate. Con Premium non ci sono limiti.',
-	followsLanguage: 'Segue la lingua dell’app finché non lo cambi.',
+	followsLanguage: 'Il nome segue la lingua dell’app finché non lo cambi.',
 	icon: 'Icona',
 	archive: 'Archivia',
 	archiveHint: 'Le sue voci restano e puoi riattivarla.',

@@ -11,7 +11,7 @@ export const commonMessages: Translation<typeof english> = {
 	continue: 'Continua',
 	retry: 'Riprova',
 	loading: 'Caricamento',
-	discardQuestion: 'Vuoi scartare quello che hai scritto?',
+	discardQuestion: 'Scartare quello che hai scritto?',
 	discard: 'Scarta',
 	keepEditing: 'Continua a modificare',
 	clearSearch: 'Cancella la ricerca',
@@ -40,7 +40,7 @@ export const commonMessages: Translation<typeof english> = {
 	notFound: {
 		title: 'Pagina non trovata',
 		message: 'Questo link non porta a nessuna schermata di Evenday.',
-		action: 'Vai a oggi',
+		action: 'Vai a Oggi',
 	},
 	tabs: {
 		daily: 'Oggi',
@@ -75,7 +75,7 @@ export const commonMessages: Translation<typeof english> = {
 	entry: {
 		recurring: 'Ricorrente',
 		wallet: 'Portafoglio: {{name}}',
-		spread: 'In {{count}} mesi',
+		spread: 'Su {{count}} mesi',
 		historyOnly: 'Solo nello storico',
 	},
 	rate: {
@@ -83,7 +83,7 @@ export const commonMessages: Translation<typeof english> = {
 		market: 'Cambio di mercato ({{date}}). Puoi modificarlo.',
 		saved: 'Il cambio già salvato.',
 		typed: 'Il tuo cambio.',
-		missing: 'Nessun cambio disponibile per ora. Scrivi quello che hai ottenuto.',
+		missing: 'Nessun cambio disponibile per ora. Inserisci quello che hai ottenuto.',
 	},
 	effect: {
 		none: 'Il tuo budget giornaliero non cambia.',

@@ -6,7 +6,7 @@ export const currencyMessages: Translation<typeof english> = {
 	newCurrency: 'Nuova valuta',
 	rate: 'Conferma il cambio',
 	preview: {
-		title: 'Da spendere oggi',
+		title: 'Resta per oggi',
 		before: 'invece di {{amount}}',
 	},
 	explanation:

@@ -19,13 +19,13 @@ export const dailyMessages: Translation<typeof english> = {
 	addIncome: 'Aggiungi un’entrata',
 	stateBalance: 'Oppure indica quanto ti resta',
 	note: {
-		onPlan: 'In linea con il piano. Ciò che non spendi alza i prossimi giorni.',
-		short: 'Ti mancano {{amount}} fino al giorno {{date}}',
+		onPlan: 'In linea con il piano. Ciò che non spendi resta per i prossimi giorni.',
+		short: 'Ti mancano {{amount}} per arrivare a fine mese ({{date}})',
 		closingUnder: 'Chiudi con {{amount}} di margine.',
 		closingOver: 'Chiudi con {{amount}} di troppo.',
 		closingEven: 'Chiudi esattamente nel budget.',
 		tomorrowStarts: 'Domani parti da {{amount}}.',
-		monthEnds: 'Il mese finisce a {{amount}}.',
+		monthEnds: 'Il mese si chiude a {{amount}}.',
 		fromTomorrow: 'Da domani: {{amount}}',
 		billSetAside: '{{name}}: {{amount}} in scadenza oggi, già accantonati.',
 		abovePlan: {
@@ -33,16 +33,16 @@ export const dailyMessages: Translation<typeof english> = {
 			bills: '{{amount}} sopra il piano: le spese fisse sono scese.',
 			income: '{{amount}} sopra il piano: è arrivata un’entrata extra.',
 			deposit: '{{amount}} sopra il piano: hai versato meno in cassaforte.',
-			adjustment: '{{amount}} sopra il piano: il saldo è stato rettificato in su.',
+			adjustment: '{{amount}} sopra il piano: il saldo è stato rettificato al rialzo.',
 		},
 		belowPlan: {
 			spending: '{{amount}} sotto il piano: finora hai speso di più.',
 			bills: '{{amount}} sotto il piano: le spese fisse sono salite.',
 			income: '{{amount}} sotto il piano: le entrate sono scese.',
 			deposit: '{{amount}} sotto il piano: hai versato in cassaforte.',
-			adjustment: '{{amount}} sotto il piano: il saldo è stato rettificato in giù.',
+			adjustment: '{{amount}} sotto il piano: il saldo è stato rettificato al ribasso.',
 		},
-		lowBalance: 'Dopo le modifiche di oggi restano solo {{amount}} fino al giorno {{date}}',
+		lowBalance: 'Dopo le modifiche di oggi restano solo {{amount}} fino a fine mese ({{date}})',
 	},
 	closeMonth: {
 		action: 'Chiudi {{month}}',
@@ -55,8 +55,8 @@ export const dailyMessages: Translation<typeof english> = {
 	},
 	missingRate: {
 		action: 'Inserisci il cambio',
-		message: '{{name}} ({{amount}}) ha bisogno di un cambio per contare.',
+		message: '{{name}} ({{amount}}) non conta finché manca il cambio.',
 		none: 'Tutte le voci ricorrenti hanno un cambio.',
 	},
-	allEntries: 'Vedi tutte le {{count}} voci',
+	allEntries: 'Vedi tutte le voci ({{count}})',
 };

@@ -8,7 +8,7 @@ export const errorsMessages: Translation<typeof english> = {
 	unexpected: 'Qualcosa è andato storto in questa schermata. I tuoi dati sono al sicuro.',
 	amount: {
 		empty: 'Inserisci un importo.',
-		malformed: 'Non è un importo. Usa cifre e una sola virgola.',
+		malformed: 'Non è un importo. Usa cifre e un solo separatore decimale.',
 		zero: 'L’importo deve essere maggiore di zero.',
 		negative: 'L’importo non può essere negativo.',
 		tooLarge: 'L’importo non può superare {{limit}}.',
@@ -18,7 +18,7 @@ export const errorsMessages: Translation<typeof english> = {
 	},
 	decimal: {
 		empty: 'Inserisci un numero.',
-		malformed: 'Non è un numero. Usa cifre e una sola virgola.',
+		malformed: 'Non è un numero. Usa cifre e un solo separatore decimale.',
 		zero: 'Il numero deve essere maggiore di zero.',
 		negative: 'Il numero non può essere negativo.',
 		tooLarge: 'Questo numero è troppo grande.',
@@ -43,8 +43,8 @@ export const errorsMessages: Translation<typeof english> = {
 	lastCategory: 'Tieni almeno una categoria.',
 	walletOverdrawn: 'Il portafoglio andrebbe sotto zero. Contiene {{available}}.',
 	walletFundsSpent:
-		'Spese successive di questo portafoglio sono state calcolate con questo denaro. Eliminale prima.',
-	walletNotEmpty: 'Sposta il denaro rimasto prima di archiviare questo portafoglio.',
+		'Alcune spese successive di questo portafoglio sono state calcolate con questo denaro. Eliminale prima.',
+	walletNotEmpty: 'Preleva il denaro rimasto prima di archiviare questo portafoglio.',
 	walletArchived: 'Quel portafoglio è archiviato. Riattivalo prima.',
 	vaultOverdrawn: 'La cassaforte andrebbe sotto zero. Contiene {{available}}.',
 	vaultCurrencyFixed: 'La valuta della cassaforte è fissa dopo il primo movimento.',

@@ -64,9 +64,9 @@ export const historyMessages: Translation<typeof english> = {
 		remaining_other: 'Restano {{count}} mesi da chiudere.',
 		notLogged_one: '{{count}} giorno non è stato registrato.',
 		notLogged_other: '{{count}} giorni non sono stati registrati.',
-		actualQuestion: 'Quanto restava davvero dopo {{date}}?',
+		actualQuestion: 'Quanto restava davvero a fine mese ({{date}})?',
 		actualLabel: 'Quanto restava davvero',
-		recorded: 'Le sole voci danno {{amount}}. Basta una stima.',
+		recorded: 'Dalle tue voci risultano {{amount}}. Basta una stima.',
 		surplus: {
 			question: 'Dove lo metti?',
 			vault: 'Versa in cassaforte',

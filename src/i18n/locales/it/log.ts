@@ -4,11 +4,11 @@ import type { logMessages as english } from '../en/log';
 export const logMessages: Translation<typeof english> = {
 	kind: 'Tipo di voce',
 	entry: 'Voce',
-	paidFrom: 'Pagato da',
-	refundedTo: 'Torna in',
+	paidFrom: 'Pagato con',
+	refundedTo: 'Rimborsato su',
 	mainBudget: 'Budget principale',
 	spread: {
-		label: 'Ripartisci in',
+		label: 'Ripartisci su',
 		none: 'Non ripartito',
 		months: '{{count}} mesi',
 		start: 'Prima quota',
@@ -20,7 +20,7 @@ export const logMessages: Translation<typeof english> = {
 		tomorrow: 'Restano {{remaining}} oggi · domani {{next}}',
 		leftover: 'Restano {{remaining}} oggi · avanzo {{next}}',
 		share: '{{amount}} al mese',
-		wallet: 'La cifra di oggi non cambia',
+		wallet: 'Il budget di oggi non cambia',
 		future: 'Conterà il giorno {{date}}',
 		historyOnly: 'Solo nello storico: il saldo include già questa data',
 	},

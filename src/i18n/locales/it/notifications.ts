@@ -12,7 +12,7 @@ export const notificationsMessages: Translation<typeof english> = {
 		failed: 'Non ha funzionato. Consenti le notifiche di Evenday nelle impostazioni del telefono.',
 	},
 	morning: {
-		name: 'Budget del mattino',
+		name: 'Avviso del mattino',
 		hint: 'Quanto puoi spendere, ogni giorno alle {{time}}',
 	},
 	weekly: {

@@ -15,7 +15,7 @@ export const onboardingMessages: Translation<typeof english> = {
 		label: 'Paga netta',
 		nextPayDay: 'Prossima paga',
 		monthlyHint: 'Il tuo mese inizia il giorno di paga, o al più tardi il 28.',
-		weeklyHint: 'Il tuo mese inizia il giorno 1 e conta tutte le sue paghe.',
+		weeklyHint: 'Il tuo mese inizia il 1º e comprende ogni paga che ricevi in quel periodo.',
 		none: 'Non ho entrate regolari',
 	},
 	bills: {
@@ -28,7 +28,7 @@ export const onboardingMessages: Translation<typeof english> = {
 		title: 'I tuoi risparmi',
 		description:
 			'Quello che hai già risparmiato va in cassaforte, senza toccare il budget del mese.',
-		label: 'Risparmi attuali',
+		label: 'Risparmi esistenti',
 	},
 	balance: {
 		title: 'Quanto resta',
@@ -38,7 +38,8 @@ export const onboardingMessages: Translation<typeof english> = {
 	},
 	result: {
 		title: 'Tutto pronto',
-		description: 'Se spendi meno, i giorni successivi salgono. Se spendi di più, scendono.',
+		description:
+			'Se spendi meno, il budget dei giorni successivi sale. Se spendi di più, scende.',
 		label: 'Oggi puoi spendere',
 		basis_one: '{{pool}} per {{count}} giorno',
 		basis_other: '{{pool}} in {{count}} giorni',

@@ -9,9 +9,9 @@ export const premiumMessages: Translation<typeof english> = {
 	owned: 'Grazie. Qui sotto è tutto sbloccato.',
 	reasons: {
 		recurringItems:
-			'La versione gratuita consente {{recurringItems}} voci ricorrenti. La tua resta in attesa e si salva dopo l’acquisto.',
+			'La versione gratuita include {{recurringItems}} voci ricorrenti. La tua resta in attesa e si salva dopo l’acquisto.',
 		categories:
-			'La versione gratuita consente {{categories}} categorie. La tua resta in attesa e si salva dopo l’acquisto.',
+			'La versione gratuita include {{categories}} categorie. La tua resta in attesa e si salva dopo l’acquisto.',
 		history:
 			'La versione gratuita mostra gli ultimi {{historyMonths}} mesi. Quelli precedenti sono ancora tutti qui.',
 		prices: 'Le quotazioni automatiche sono incluse in Premium. Senza, inserisci tu il valore di ogni attività.',
@@ -27,7 +27,7 @@ export const premiumMessages: Translation<typeof english> = {
 		},
 		categories: {
 			title: 'Categorie illimitate',
-			detail: 'Ordina le spese a modo tuo',
+			detail: 'Organizza le spese a modo tuo',
 		},
 		history: {
 			title: 'Storico illimitato',
@@ -43,7 +43,7 @@ export const premiumMessages: Translation<typeof english> = {
 		},
 		widgets: {
 			title: 'Widget',
-			detail: 'In Home e nella schermata di blocco',
+			detail: 'Nella schermata Home e in quella di blocco',
 		},
 	},
 	purchase: 'Acquista Premium',

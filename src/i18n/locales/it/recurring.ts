@@ -4,7 +4,7 @@ import type { recurringMessages as english } from '../en/recurring';
 export const recurringMessages: Translation<typeof english> = {
 	title: 'Ricorrenti',
 	add: 'Aggiungi una spesa fissa o un’entrata',
-	empty: 'Aggiungi entrate e spese fisse una volta sola: poi si contano da sole.',
+	empty: 'Aggiungi entrate e spese fisse una volta sola: poi vengono conteggiate in automatico.',
 	thisMonth: 'Questo mese',
 	total: 'Resta dopo le spese fisse',
 	paused: 'In pausa',
@@ -44,7 +44,7 @@ export const recurringMessages: Translation<typeof english> = {
 	reserve: {
 		thisPeriod: 'Accantona {{amount}} al mese',
 		nextPeriod: 'Accantona {{amount}} al mese dal prossimo',
-		due: 'Pesa {{amount}} su questo mese',
+		due: 'Toglie {{amount}} da questo mese',
 		shareHint: 'In quote uguali fino alla scadenza.',
 		dueHint: 'Scade questo mese e non c’è ancora nulla di accantonato.',
 		soFar: 'Già accantonati nei mesi precedenti: {{amount}}.',

@@ -4,7 +4,7 @@ import type { runwayMessages as english } from '../en/runway';
 export const runwayMessages: Translation<typeof english> = {
 	title: 'Autonomia',
 	label: 'Senza nuove entrate',
-	lastsUntil: 'Basta fino al giorno {{date}}',
+	lastsUntil: 'Fine autonomia: {{date}}',
 	days_one: '{{days}} giorno',
 	days_other: '{{days}} giorni',
 	status: {
@@ -30,7 +30,7 @@ export const runwayMessages: Translation<typeof english> = {
 		note: 'Copre fino a 30 giorni prima di oggi, con le spese dai portafogli e al netto dei rimborsi.',
 	},
 	target: {
-		title: 'Fallo durare',
+		title: 'Far durare il denaro',
 		date: 'Fino al',
 		placeholder: 'Scegli una data',
 		required: 'Spesa massima al giorno',

@@ -49,38 +49,38 @@ export const surfacesMessages: Translation<typeof english> = {
 		iosHome: {
 			title: 'Schermata Home',
 			summary: 'Quanto resta oggi e + per registrare',
-			step1: 'Tieni premuta la schermata Home, poi tocca Modifica e Aggiungi widget.',
+			step1: 'Tieni premuta la schermata Home, poi tocca “Modifica” e “Aggiungi widget”.',
 			step2: 'Scegli Evenday e una dimensione. Quello largo mostra anche domani e le categorie recenti.',
 		},
 		lockScreen: {
 			title: 'Schermata di blocco',
 			summary: 'Lo vedi senza sbloccare',
-			step1: 'Tieni premuta la schermata di blocco, tocca Personalizza e poi l’area dei widget.',
+			step1: 'Tieni premuta la schermata di blocco, tocca “Personalizza” e poi l’area dei widget.',
 			step2: 'Scegli Evenday e aggiungi “Resta oggi”, il pulsante + o entrambi.',
 		},
 		watchFace: {
 			title: 'Quadrante',
 			summary: 'Quanto resta, al polso',
-			step1: 'Tieni premuto il quadrante, tocca Modifica e scorri fino alle complicazioni.',
+			step1: 'Tieni premuto il quadrante, tocca “Modifica” e scorri fino alle complicazioni.',
 			step2: 'Toccane una e scegli Evenday.',
 		},
 		siri: {
 			title: 'Siri',
-			summary: '“Aggiungi a alimentari in Evenday”',
+			summary: '“Aggiungi a trasporti in Evenday”',
 			step1: 'Dillo con una qualsiasi delle tue categorie. Siri chiede l’importo, lo registra e ti dice quanto resta.',
 			step2: 'Solo per controllare, chiedi “Quanto resta in Evenday?”',
 		},
 		control: {
 			title: 'Centro di Controllo',
 			summary: 'Registra da qualsiasi app',
-			step1: 'Con iOS 18 o successivo, apri il Centro di Controllo e tocca + e Aggiungi un controllo.',
+			step1: 'Con iOS 18 o successivo, apri il Centro di Controllo e tocca + e “Aggiungi un controllo”.',
 			step2: 'Cerca Evenday e scegli “Nuova spesa”.',
 		},
 		actionButton: {
 			title: 'Tasto Azione',
 			summary: 'Registra senza aprire l’app',
-			step1: 'Nelle Impostazioni dell’iPhone, apri Tasto Azione e scorri fino a Comando rapido.',
-			step2: 'Scegli Evenday e “Registra una spesa”. La trovi anche nell’app Comandi.',
+			step1: 'Nelle Impostazioni dell’iPhone, apri “Tasto Azione” e scorri fino a “Comando rapido”.',
+			step2: 'Scegli Evenday e “Registra una spesa”. La trovi anche nell’app Comandi Rapidi.',
 		},
 		watchApp: {
 			title: 'Apple Watch',
@@ -91,7 +91,7 @@ export const surfacesMessages: Translation<typeof english> = {
 		androidHome: {
 			title: 'Schermata Home',
 			summary: 'Quanto resta oggi e + per registrare',
-			step1: 'Tieni premuta la schermata Home e tocca Widget.',
+			step1: 'Tieni premuta la schermata Home e tocca “Widget”.',
 			step2: 'Trascina Evenday al suo posto. Allungalo per vedere anche domani.',
 		},
 		tile: {

@@ -52,7 +52,7 @@ export const vaultMessages: Translation<typeof english> = {
 		noDate: 'Nessuna',
 		removeDate: 'Rimuovi la scadenza',
 		ofAmount: 'su {{amount}}',
-		ofAmountBy: 'su {{amount}} entro il {{date}}',
+		ofAmountBy: 'su {{amount}}, scadenza {{date}}',
 		dailyNeed: '{{amount}} al giorno per arrivarci',
 		toGo: 'Ancora {{amount}}',
 		shortfall: 'Mancano {{amount}}',

@@ -19,12 +19,12 @@ export const walletsMessages: Translation<typeof english> = {
 	actions: {
 		transferIn: 'Ricarica',
 		extra: 'Denaro extra',
-		transferOut: 'Sposta',
+		transferOut: 'Preleva',
 	},
 	types: {
 		transferIn: 'Ricarica',
 		extra: 'Denaro extra',
-		transferOut: 'Uscita',
+		transferOut: 'Prelievo',
 	},
 	sent: 'Importo inviato',
 	received: 'Importo ricevuto',
@@ -36,7 +36,7 @@ export const walletsMessages: Translation<typeof english> = {
 	yourRate: 'Il tuo cambio: {{rate}}',
 	countsAs: 'Vale {{amount}}',
 	wholeBalance: 'Tutto: {{amount}}',
-	movedOut: 'Spostato: {{amount}}',
+	movedOut: 'Prelevato: {{amount}}',
 	source: {
 		transferIn: 'Da',
 		transferOut: 'A',
@@ -50,7 +50,7 @@ export const walletsMessages: Translation<typeof english> = {
 	archive: {
 		section: 'Archiviati',
 		action: 'Archivia questo portafoglio',
-		done: 'Archiviato: {{name}}',
+		done: 'Portafoglio “{{name}}” archiviato',
 		notice: 'Questo portafoglio è archiviato. Lo storico resta.',
 		bringBack: 'Riattiva',
 	},

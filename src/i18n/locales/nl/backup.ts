@@ -29,11 +29,11 @@ export const backupMessages: Translation<typeof english> = {
 	phoneDataKept: 'Gegevens van deze telefoon behouden',
 	deleteAll: 'Alle cloudkopieën verwijderen',
 	deleteAllQuestion:
-		'Alle Evenday-back-ups in {{provider}} verwijderen, ook die van andere telefoons? Dit is definitief. Deze telefoon houdt zijn gegevens en back-ups gaan uit.',
+		'Alle Evenday-back-ups in {{provider}} verwijderen, ook die van andere telefoons? Dit kun je niet ongedaan maken. Deze telefoon houdt zijn gegevens en back-ups gaan uit.',
 	copiesDeleted: 'Kopieën verwijderd',
 	problems: {
 		iCloudOff:
-			'iCloud is niet beschikbaar. Log in via de Instellingen van je telefoon en zet iCloud Drive aan voor Evenday.',
+			'iCloud is niet beschikbaar. Log in bij iCloud via de instellingen van je telefoon en zet iCloud Drive aan voor Evenday.',
 		notConnected:
 			'Back-ups staan in een verborgen map in je eigen {{provider}}. Evenday ziet je andere bestanden niet.',
 		signInExpired: 'Evenday heeft geen toegang meer tot {{provider}}. Koppel het opnieuw.',
@@ -79,9 +79,10 @@ export const backupMessages: Translation<typeof english> = {
 		showOlder_other: '{{count}} oudere kopieën tonen',
 		deleteGroup_one: 'Deze kopie verwijderen',
 		deleteGroup_other: 'Deze kopieën verwijderen',
-		deleteGroupQuestion_one: '{{count}} kopie uit {{provider}} verwijderen? Dit is definitief.',
+		deleteGroupQuestion_one:
+			'{{count}} kopie uit {{provider}} verwijderen? Dit kun je niet ongedaan maken.',
 		deleteGroupQuestion_other:
-			'{{count}} kopieën uit {{provider}} verwijderen? Dit is definitief.',
+			'{{count}} kopieën uit {{provider}} verwijderen? Dit kun je niet ongedaan maken.',
 		listTitle: 'Je back-ups',
 	},
 	size: {
@@ -123,7 +124,7 @@ export const backupMessages: Translation<typeof english> = {
 		repair: 'Repareren met back-up',
 		repaired: 'Gegevens gerepareerd',
 		repairUnavailable:
-			'Geen back-up past bij de beschadigde boekingen. Herstel een hele kopie of ga zonder verder.',
+			'Geen back-up past bij de beschadigde boekingen. Herstel een hele kopie of ga verder zonder deze boekingen.',
 		accept: 'Verder zonder deze gegevens',
 		acceptQuestion:
 			'Verder zonder de beschadigde gegevens? Je bestaande back-ups blijven bewaard en er komen nieuwe bij.',
@@ -136,7 +137,7 @@ export const backupMessages: Translation<typeof english> = {
 		},
 		damaged: {
 			title: 'Je gegevens zijn beschadigd',
-			detail: 'Evenday kan zijn bestanden op deze telefoon niet lezen en heeft ze niet aangeraakt. Met een back-up of exportbestand krijg je je gegevens terug.',
+			detail: 'Evenday kan zijn bestanden op deze telefoon niet lezen en heeft ze niet gewijzigd. Met een back-up of exportbestand krijg je je gegevens terug.',
 		},
 		newerVersion: {
 			title: 'Werk Evenday bij',
@@ -144,7 +145,7 @@ export const backupMessages: Translation<typeof english> = {
 		},
 		erase: 'Wissen en opnieuw beginnen',
 		eraseQuestion:
-			'De gegevens van Evenday op deze telefoon wissen? Dit is definitief. Je cloudback-ups blijven bewaard.',
+			'De gegevens van Evenday op deze telefoon wissen? Dit kun je niet ongedaan maken. Je cloudback-ups blijven bewaard.',
 		eraseConfirm: 'Wissen',
 	},
 	export: {
@@ -156,7 +157,7 @@ export const backupMessages: Translation<typeof english> = {
 		},
 		csv: {
 			band: 'Voor een spreadsheet',
-			detail: 'Eén regel per boeking, met datum, bedrag, categorie en notitie. Opent in Excel, Numbers of Google Spreadsheets.',
+			detail: 'Eén rij per boeking, met datum, bedrag, categorie en notitie. Opent in Excel, Numbers of Google Spreadsheets.',
 			action: 'Exporteren als CSV',
 		},
 		preparing: 'Bestand maken…',

@@ -3,13 +3,13 @@ import type { breakdownMessages as english } from '../en/breakdown';
 
 export const breakdownMessages: Translation<typeof english> = {
 	title: 'Opbouw',
-	built: 'Zo is vandaag opgebouwd',
+	built: 'Opbouw van je dagbudget',
 	parts: {
 		recurringIncome: 'Inkomsten',
 		extraIncome: 'Extra inkomsten',
 		spreadIncome: 'Deel van gespreide inkomsten',
 		bills: 'Vaste lasten',
-		reserved: 'Opzijgezet voor latere lasten',
+		reserved: 'Opzijgezet voor latere vaste lasten',
 		released: 'In eerdere maanden opzijgezet',
 		spreadCosts: 'Deel van gespreide aankopen',
 		startingBalance: 'Voordat je begon',
@@ -29,10 +29,10 @@ export const breakdownMessages: Translation<typeof english> = {
 	ifStopNow: 'Als je nu stopt',
 	ifAllUsed: 'Als je vandaag alles opmaakt',
 	alreadyUsed: 'Al opgemaakt',
-	days: 'Elke dag naast het plan',
+	days: 'Uitgaven per dag',
 	plan: 'Plan {{amount}}',
 	chartLabel:
-		'Uitgaven per dag naast een plan van {{plan}}. Dagen boven plan: {{above}} van {{total}}.',
+		'Uitgaven per dag bij een plan van {{plan}}. Dagen boven plan: {{above}} van {{total}}.',
 	dayFund: 'Budget {{amount}}',
 	underPlan: '{{amount}} onder plan',
 	overPlan: '{{amount}} boven plan',

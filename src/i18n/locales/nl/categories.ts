@@ -9,7 +9,7 @@ export const categoriesMessages: Translation<typeof english> = {
 	archivedSection: 'Gearchiveerd',
 	freeLimit:
 		'{{limit}} categorieën zijn gratis, gearchiveerde tellen niet mee. Met Premium is er geen limiet.',
-	followsLanguage: 'Volgt de taal van de app tot je hem wijzigt.',
+	followsLanguage: 'De naam volgt de taal van de app tot je hem wijzigt.',
 	icon: 'Pictogram',
 	archive: 'Archiveren',
 	archiveHint: 'De boekingen blijven en je kunt de categorie terugzetten.',

@@ -29,7 +29,7 @@ export const commonMessages: Translation<typeof english> = {
 	language: 'Taal',
 	payDay: 'Betaaldag',
 	bills: 'Vaste lasten',
-	searchCurrencies: 'Zoek een valuta',
+	searchCurrencies: 'Valuta zoeken',
 	noCurrencyMatch: 'Geen valuta gevonden. Probeer de code van drie letters, zoals USD.',
 	dayOfMonth_ordinal_one: 'De {{count}}e',
 	dayOfMonth_ordinal_two: 'De {{count}}e',
@@ -40,7 +40,7 @@ export const commonMessages: Translation<typeof english> = {
 	notFound: {
 		title: 'Pagina niet gevonden',
 		message: 'Deze link leidt niet naar een scherm in Evenday.',
-		action: 'Naar vandaag',
+		action: 'Naar Vandaag',
 	},
 	tabs: {
 		daily: 'Vandaag',
@@ -75,7 +75,7 @@ export const commonMessages: Translation<typeof english> = {
 	entry: {
 		recurring: 'Terugkerend',
 		wallet: 'Portemonnee: {{name}}',
-		spread: 'Over {{count}} maanden gespreid',
+		spread: 'Gespreid over {{count}} maanden',
 		historyOnly: 'Alleen in geschiedenis',
 	},
 	rate: {

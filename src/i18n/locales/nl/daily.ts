@@ -7,7 +7,7 @@ export const dailyMessages: Translation<typeof english> = {
 	status: {
 		under: 'Vandaag nog te besteden',
 		near: 'Bijna aan je daglimiet',
-		over: 'Vandaag over je budget',
+		over: 'Vandaag boven budget',
 	},
 	spent: '{{amount}} uitgegeven',
 	ofFund: 'van {{amount}}',
@@ -17,9 +17,9 @@ export const dailyMessages: Translation<typeof english> = {
 	nothingSpent: 'Vandaag nog niets uitgegeven',
 	noIncome: 'Voeg je inkomsten toe om te zien wat je per dag kunt uitgeven.',
 	addIncome: 'Inkomsten toevoegen',
-	stateBalance: 'Of vul in wat je over hebt',
+	stateBalance: 'Of vul in wat je overhebt',
 	note: {
-		onPlan: 'Precies volgens plan. Wat je niet uitgeeft, verhoogt de komende dagen.',
+		onPlan: 'Precies volgens plan. Wat je niet uitgeeft, blijft over voor de komende dagen.',
 		short: 'Je komt {{amount}} tekort tot en met {{date}}',
 		closingUnder: 'Je houdt vandaag {{amount}} over.',
 		closingOver: 'Je eindigt {{amount}} boven budget.',
@@ -45,7 +45,7 @@ export const dailyMessages: Translation<typeof english> = {
 		lowBalance: 'Na de wijzigingen van vandaag is er nog maar {{amount}} tot en met {{date}}',
 	},
 	closeMonth: {
-		action: 'Sluit {{month}} af',
+		action: 'Maand {{month}} afsluiten',
 		surplus: 'Er bleef {{amount}} over.',
 		deficit: 'Je kwam {{amount}} tekort.',
 	},

@@ -8,7 +8,7 @@ export const errorsMessages: Translation<typeof english> = {
 	unexpected: 'Er ging iets mis op dit scherm. Je gegevens zijn veilig.',
 	amount: {
 		empty: 'Vul een bedrag in.',
-		malformed: 'Dat is geen bedrag. Gebruik cijfers en één komma.',
+		malformed: 'Dat is geen bedrag. Gebruik cijfers en één decimaalteken.',
 		zero: 'Het bedrag moet hoger zijn dan nul.',
 		negative: 'Het bedrag mag niet negatief zijn.',
 		tooLarge: 'Het bedrag mag hoogstens {{limit}} zijn.',
@@ -18,7 +18,7 @@ export const errorsMessages: Translation<typeof english> = {
 	},
 	decimal: {
 		empty: 'Vul een getal in.',
-		malformed: 'Dat is geen getal. Gebruik cijfers en één komma.',
+		malformed: 'Dat is geen getal. Gebruik cijfers en één decimaalteken.',
 		zero: 'Het getal moet hoger zijn dan nul.',
 		negative: 'Het getal mag niet negatief zijn.',
 		tooLarge: 'Dat getal is te groot.',
@@ -45,7 +45,7 @@ export const errorsMessages: Translation<typeof english> = {
 	walletOverdrawn: 'Dan komt de portemonnee onder nul. Er zit {{available}} in.',
 	walletFundsSpent:
 		'Latere uitgaven uit deze portemonnee zijn met dit geld berekend. Verwijder die eerst.',
-	walletNotEmpty: 'Haal het resterende geld eruit voordat je deze portemonnee archiveert.',
+	walletNotEmpty: 'Neem het resterende geld op voordat je deze portemonnee archiveert.',
 	walletArchived: 'Die portemonnee is gearchiveerd. Zet hem eerst terug.',
 	vaultOverdrawn: 'Dan komt de kluis onder nul. Er zit {{available}} in.',
 	vaultCurrencyFixed: 'De valuta van de kluis ligt vast na de eerste mutatie.',

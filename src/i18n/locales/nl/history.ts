@@ -30,9 +30,9 @@ export const historyMessages: Translation<typeof english> = {
 	firstMonth: 'Dit is je eerste maand. De volgende begint op {{date}}.',
 	locked_one: '{{count}} eerdere maand staat nog op deze telefoon.',
 	locked_other: '{{count}} eerdere maanden staan nog op deze telefoon.',
-	unlock: 'Bekijk elke maand met Premium',
+	unlock: 'Elke maand bekijken met Premium',
 	unavailableMonth: 'Die maand is niet beschikbaar.',
-	open: 'Bekijk je maanden',
+	open: 'Je maanden bekijken',
 	previousMonth: 'Vorige maand',
 	nextMonth: 'Volgende maand',
 	summary: 'Overzicht',
@@ -91,7 +91,7 @@ export const historyMessages: Translation<typeof english> = {
 		recorded: 'Volgens je boekingen',
 		difference: 'Correctie',
 		footnote:
-			'In dit bedrag zijn alle eerdere uitgaven al verwerkt. Wat je later boekt op een dag vóór vandaag, komt alleen in je geschiedenis.',
+			'In dit bedrag zijn alle eerdere uitgaven al verwerkt. Wat je later invoert voor een dag vóór vandaag, komt alleen in je geschiedenis.',
 		saved: 'Saldo ingesteld op {{amount}}',
 		closeFirst_one: 'Sluit eerst de afgelopen maand af, zodat het overschot niet dubbel telt.',
 		closeFirst_other:

@@ -48,7 +48,7 @@ export const importMessages: Translation<typeof english> = {
 		dateOrder: 'Welke datum is ‘{{value}}’?',
 		decimalMark: 'Hoeveel is ‘{{value}}’?',
 		sign: 'Zijn bedragen zoals ‘{{value}}’ uitgaven of inkomsten?',
-		hint: 'Het bestand is op meer manieren te lezen. Je antwoord geldt voor alle rijen.',
+		hint: 'Het bestand is op meerdere manieren te lezen. Je antwoord geldt voor alle rijen.',
 	},
 	dateOrders: {
 		dayFirst: 'Dag eerst',
@@ -117,7 +117,7 @@ export const importMessages: Translation<typeof english> = {
 	},
 	matches: {
 		imported: 'Eerder geïmporteerd',
-		entry: 'Geboekt op {{date}}: {{amount}}',
+		entry: 'Ingevoerd op {{date}}: {{amount}}',
 		recurring: 'Terugkerend: {{name}}, {{amount}}',
 		vault: 'Kluismutatie van {{date}}',
 		wallet: 'Portemonneemutatie van {{date}}',

@@ -20,7 +20,7 @@ export const logMessages: Translation<typeof english> = {
 		tomorrow: 'Vandaag blijft {{remaining}} over · morgen {{next}}',
 		leftover: 'Vandaag blijft {{remaining}} over · overschot {{next}}',
 		share: '{{amount}} per maand',
-		wallet: 'Het bedrag van vandaag blijft gelijk',
+		wallet: 'Je dagbudget blijft gelijk',
 		future: 'Telt mee op {{date}}',
 		historyOnly: 'Alleen in geschiedenis: deze datum zit al in je saldo',
 	},

@@ -28,7 +28,7 @@ export const notificationsMessages: Translation<typeof english> = {
 	},
 	over: {
 		name: 'Melding bij overschrijding',
-		hint: 'Als je over je dagbudget gaat, hooguit één keer per dag',
+		hint: 'Als je je dagbudget overschrijdt, hoogstens één keer per dag',
 		title: '{{amount}} boven je dagbudget',
 		short: 'Je komt deze maand {{amount}} tekort.',
 	},

@@ -3,8 +3,8 @@ import type { onboardingMessages as english } from '../en/onboarding';
 
 export const onboardingMessages: Translation<typeof english> = {
 	tagline: 'Eén getal: hoeveel je vandaag kunt uitgeven.',
-	privacy: 'Geen account, geen reclame. Je gegevens blijven op deze telefoon.',
-	start: 'Nieuw beginnen',
+	privacy: 'Geen account, geen advertenties. Je gegevens blijven op deze telefoon.',
+	start: 'Vanaf nul beginnen',
 	restore: 'Back-up herstellen',
 	progress: 'Stap {{step}} van {{total}}',
 	salary: 'Salaris',
@@ -34,12 +34,12 @@ export const onboardingMessages: Translation<typeof english> = {
 		title: 'Wat er over is',
 		description: 'Hoeveel heb je na je vaste lasten nog te besteden tot en met {{date}}?',
 		label: 'Nog te besteden',
-		hint: 'Ingevuld met het deel van de resterende dagen. Pas het aan als je het beter weet.',
+		hint: 'Ingevuld met het deel van de resterende dagen. Pas het aan als je het preciezer weet.',
 	},
 	result: {
 		title: 'Je bent klaar',
 		description:
-			'Geef je minder uit, dan stijgen de volgende dagen. Geef je meer uit, dan dalen ze.',
+			'Geef je minder uit, dan stijgt je budget voor de volgende dagen. Geef je meer uit, dan daalt het.',
 		label: 'Vandaag te besteden',
 		basis_one: '{{pool}} voor {{count}} dag',
 		basis_other: '{{pool}} voor {{count}} dagen',

@@ -14,7 +14,7 @@ export const premiumMessages: Translation<typeof english> = {
 			'De gratis versie biedt {{categories}} categorieën. Je invoer blijft staan en wordt na de aankoop opgeslagen.',
 		history:
 			'De gratis versie toont de laatste {{historyMonths}} maanden. Je eerdere maanden zijn er allemaal nog.',
-		prices: 'Actuele koersen horen bij Premium. Zonder vul je de waarde van elke bezitting zelf in.',
+		prices: 'Actuele koersen horen bij Premium. Zonder Premium vul je de waarde van elke bezitting zelf in.',
 		export: 'Exporteren hoort bij Premium. Back-up en herstellen zijn altijd gratis.',
 		widgets:
 			'Widgets zijn de eerste {{trialDays}} dagen gratis. Met Premium houd je ze voorgoed.',
@@ -22,11 +22,11 @@ export const premiumMessages: Translation<typeof english> = {
 	included: 'Dit zit erin',
 	features: {
 		recurringItems: {
-			title: 'Onbeperkt terugkerende posten',
+			title: 'Onbeperkt aantal terugkerende posten',
 			detail: 'Alle inkomsten en vaste lasten apart',
 		},
 		categories: {
-			title: 'Onbeperkt categorieën',
+			title: 'Onbeperkt aantal categorieën',
 			detail: 'Deel uitgaven in zoals jij wilt',
 		},
 		history: {

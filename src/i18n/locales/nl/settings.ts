@@ -12,7 +12,7 @@ export const settingsMessages: Translation<typeof english> = {
 	freeVersion: 'Gratis versie',
 	backup: {
 		off: 'Uit',
-		notConnected: 'Niet verbonden',
+		notConnected: 'Niet gekoppeld',
 		paused: 'Gepauzeerd',
 		waiting: 'Nog geen',
 		current: 'Aan',
@@ -35,7 +35,7 @@ export const settingsMessages: Translation<typeof english> = {
 		nextStart: 'Volgende maand begint',
 		lateDay: 'Een maand begint uiterlijk op de 28e',
 		footnote:
-			'Je maandloon verhuist naar de nieuwe dag. Deze maand wordt daarvoor langer of korter en draagt alle vaste lasten die erin vallen. Eerdere maanden blijven zoals ze waren.',
+			'Je maandloon verhuist naar de nieuwe dag. Deze maand wordt daarvoor langer of korter en dekt alle vaste lasten die erin vallen. Eerdere maanden blijven zoals ze waren.',
 	},
 	privacy: {
 		title: 'Privacy',

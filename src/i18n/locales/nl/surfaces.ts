@@ -13,7 +13,7 @@ export const surfacesMessages: Translation<typeof english> = {
 		loggedSentence: '{amount} toegevoegd aan {category}.',
 		saveFailed: 'De uitgave kon niet worden opgeslagen. Probeer het opnieuw.',
 		logExpense: 'Nieuwe uitgave',
-		next: 'Kies een categorie',
+		next: 'Categorie kiezen',
 		deleteDigit: 'Laatste cijfer wissen',
 		waitingForPhone: 'Hier opgeslagen. Gaat naar je iPhone zodra die in de buurt is.',
 		lockedTitle: 'Widget vergrendeld',
@@ -34,9 +34,9 @@ export const surfacesMessages: Translation<typeof english> = {
 	access: {
 		trial_one: 'Je proefperiode duurt nog {{count}} dag.',
 		trial_other: 'Je proefperiode duurt nog {{count}} dagen.',
-		trialAction: 'Houd widgets met Premium',
+		trialAction: 'Widgets houden met Premium',
 		locked: 'Je proefperiode is voorbij.',
-		lockedAction: 'Ontgrendel widgets met Premium',
+		lockedAction: 'Widgets ontgrendelen met Premium',
 		premium: 'Widgets zijn ontgrendeld met Premium.',
 		legacy: 'Je was er vroeg bij, dus widgets blijven gratis voor jou.',
 	},
@@ -49,19 +49,19 @@ export const surfacesMessages: Translation<typeof english> = {
 		iosHome: {
 			title: 'Beginscherm',
 			summary: 'Wat je vandaag overhebt, met + om in te voeren',
-			step1: 'Houd het beginscherm vast en tik op Wijzig en Voeg widget toe.',
+			step1: 'Houd je vinger op het beginscherm en tik op ‘Wijzig’ en ‘Voeg widget toe’.',
 			step2: 'Kies Evenday en een formaat. De brede toont ook morgen en je recente categorieën.',
 		},
 		lockScreen: {
 			title: 'Toegangsscherm',
 			summary: 'Zichtbaar zonder te ontgrendelen',
-			step1: 'Houd het toegangsscherm vast, tik op Pas aan en dan op het widgetvak.',
+			step1: 'Houd je vinger op het toegangsscherm, tik op ‘Pas aan’ en dan op het widgetvak.',
 			step2: 'Kies Evenday en voeg ‘Vandaag over’, de knop + of allebei toe.',
 		},
 		watchFace: {
 			title: 'Wijzerplaat',
 			summary: 'Wat je overhebt, op je pols',
-			step1: 'Houd de wijzerplaat vast, tik op Wijzig en veeg naar de complicaties.',
+			step1: 'Houd je vinger op de wijzerplaat, tik op ‘Wijzig’ en veeg naar de complicaties.',
 			step2: 'Tik op een complicatie en kies Evenday.',
 		},
 		siri: {
@@ -73,13 +73,13 @@ export const surfacesMessages: Translation<typeof english> = {
 		control: {
 			title: 'Bedieningspaneel',
 			summary: 'Invoeren vanuit elke app',
-			step1: 'Open vanaf iOS 18 het bedieningspaneel en tik op + en Voeg regelaar toe.',
+			step1: 'Open vanaf iOS 18 het bedieningspaneel en tik op + en ‘Voeg regelaar toe’.',
 			step2: 'Zoek Evenday en kies ‘Nieuwe uitgave’.',
 		},
 		actionButton: {
 			title: 'Actieknop',
 			summary: 'Invoeren zonder de app te openen',
-			step1: 'Open Actieknop in de instellingen van je iPhone en veeg naar Opdracht.',
+			step1: 'Open ‘Actieknop’ in de instellingen van je iPhone en veeg naar ‘Opdracht’.',
 			step2: 'Kies Evenday en ‘Uitgave invoeren’. De taak staat ook in de app Opdrachten.',
 		},
 		watchApp: {
@@ -91,7 +91,7 @@ export const surfacesMessages: Translation<typeof english> = {
 		androidHome: {
 			title: 'Startscherm',
 			summary: 'Wat je vandaag overhebt, met + om in te voeren',
-			step1: 'Houd het startscherm vast en tik op Widgets.',
+			step1: 'Houd je vinger op het startscherm en tik op ‘Widgets’.',
 			step2: 'Sleep Evenday op zijn plek. Maak hem hoger om ook morgen te zien.',
 		},
 		tile: {
@@ -103,7 +103,7 @@ export const surfacesMessages: Translation<typeof english> = {
 		launcher: {
 			title: 'Snelkoppelingen',
 			summary: 'Direct naar een recente categorie',
-			step1: 'Houd het Evenday-icoon vast.',
+			step1: 'Houd je vinger op het Evenday-pictogram.',
 			step2: 'Tik op een snelkoppeling of sleep hem naar het startscherm.',
 		},
 		assistant: {

@@ -56,7 +56,7 @@ export const vaultMessages: Translation<typeof english> = {
 		ofAmountBy: 'van {{amount}}, uiterlijk {{date}}',
 		dailyNeed: '{{amount}} per dag om het te halen',
 		toGo: 'Nog {{amount}}',
-		shortfall: '{{amount}} te kort',
+		shortfall: '{{amount}} tekort',
 		nextMilestone: 'Volgende: {{amount}}',
 		milestones:
 			'{{percent}} van het doel gespaard. Mijlpalen gehaald: {{reachedCount}} van {{totalCount}}.',

@@ -15,11 +15,11 @@ export const walletsMessages: Translation<typeof english> = {
 	balance: 'Saldo',
 	cost: 'Tegen jouw koers',
 	averageRate: 'Gemiddelde koers',
-	noMovements: 'Nog niets te zien. Zet er geld op om te beginnen.',
+	noMovements: 'Nog niets te zien. Waardeer de portemonnee op om te beginnen.',
 	actions: {
 		transferIn: 'Opwaarderen',
 		extra: 'Extra geld',
-		transferOut: 'Eruit halen',
+		transferOut: 'Opnemen',
 	},
 	types: {
 		transferIn: 'Opwaardering',
@@ -36,7 +36,7 @@ export const walletsMessages: Translation<typeof english> = {
 	yourRate: 'Jouw koers: {{rate}}',
 	countsAs: 'Telt als {{amount}}',
 	wholeBalance: 'Alles: {{amount}}',
-	movedOut: '{{amount}} eruit gehaald',
+	movedOut: '{{amount}} opgenomen',
 	source: {
 		transferIn: 'Van',
 		transferOut: 'Naar',
@@ -50,7 +50,7 @@ export const walletsMessages: Translation<typeof english> = {
 	archive: {
 		section: 'Gearchiveerd',
 		action: 'Portemonnee archiveren',
-		done: '{{name}} gearchiveerd',
+		done: '‘{{name}}’ gearchiveerd',
 		notice: 'Deze portemonnee is gearchiveerd. De geschiedenis blijft bewaard.',
 		bringBack: 'Terugzetten',
 	},

@@ -12,7 +12,8 @@ export const backupMessages: Translation<typeof english> = {
 		off: 'Backups desativados',
 	},
 	activeDetail: 'Uma cópia vai para o seu {{provider}} a cada alteração.',
-	offDetail: 'As novas alterações ficam só neste celular. Se você o perder, elas se perdem.',
+	offDetail:
+		'As novas alterações ficam só neste celular. Se perder o aparelho, você perde as alterações.',
 	automatic: 'Backup automático',
 	lastBackup: 'Último backup',
 	noneYet: 'Nenhum ainda',
@@ -26,10 +27,10 @@ export const backupMessages: Translation<typeof english> = {
 	usePhoneData: 'Usar os dados deste celular',
 	usePhoneDataDetail: 'Eles viram o backup mais recente',
 	phoneDataKept: 'Dados deste celular mantidos',
-	deleteAll: 'Apagar todas as cópias na nuvem',
+	deleteAll: 'Excluir todas as cópias na nuvem',
 	deleteAllQuestion:
-		'Apagar todos os backups do Evenday no {{provider}}, inclusive os de outros celulares? Não dá para desfazer. Este celular mantém os dados, e os backups são desativados.',
-	copiesDeleted: 'Cópias apagadas',
+		'Excluir todos os backups do Evenday no {{provider}}, inclusive os de outros celulares? Não dá para desfazer. Este celular mantém os dados, e os backups são desativados.',
+	copiesDeleted: 'Cópias excluídas',
 	problems: {
 		iCloudOff:
 			'O iCloud não está disponível. Nos Ajustes do celular, entre no iCloud e ative o iCloud Drive para o Evenday.',
@@ -52,7 +53,7 @@ export const backupMessages: Translation<typeof english> = {
 	},
 	restore: {
 		band: 'Restaurar',
-		title: 'Restaurar de um backup',
+		title: 'Restaurar um backup',
 		olderCopy: 'Restaurar uma cópia anterior',
 		fromFile: 'Restaurar de um arquivo',
 		fromFileDetail: 'Uma exportação JSON do iPhone ou Android',
@@ -74,10 +75,11 @@ export const backupMessages: Translation<typeof english> = {
 		copyDetail_other: '{{entries}} lançamentos · {{size}}',
 		showOlder_one: 'Mostrar {{count}} cópia anterior',
 		showOlder_other: 'Mostrar {{count}} cópias anteriores',
-		deleteGroup_one: 'Apagar esta cópia',
-		deleteGroup_other: 'Apagar estas cópias',
-		deleteGroupQuestion_one: 'Apagar {{count}} cópia do {{provider}}? Não dá para desfazer.',
-		deleteGroupQuestion_other: 'Apagar {{count}} cópias do {{provider}}? Não dá para desfazer.',
+		deleteGroup_one: 'Excluir esta cópia',
+		deleteGroup_other: 'Excluir estas cópias',
+		deleteGroupQuestion_one: 'Excluir {{count}} cópia do {{provider}}? Não dá para desfazer.',
+		deleteGroupQuestion_other:
+			'Excluir {{count}} cópias do {{provider}}? Não dá para desfazer.',
 		listTitle: 'Seus backups',
 	},
 	size: {
@@ -126,7 +128,7 @@ export const backupMessages: Translation<typeof english> = {
 	recovery: {
 		unreadable: {
 			title: 'Não foi possível abrir seus dados',
-			detail: 'O armazenamento do celular não respondeu. Nada foi apagado. Tente de novo ou reinicie o aparelho.',
+			detail: 'O armazenamento do celular não respondeu. Nada foi excluído. Tente de novo ou reinicie o aparelho.',
 		},
 		damaged: {
 			title: 'Seus dados estão danificados',

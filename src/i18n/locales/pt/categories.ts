@@ -8,7 +8,7 @@ export const categoriesMessages: Translation<typeof english> = {
 	activeSection: 'Em uso',
 	archivedSection: 'Arquivadas',
 	freeLimit:
-		'A versão grátis inclui {{limit}} categorias, sem contar as arquivadas. No Premium não há limite.',
+		'A versão gratuita inclui {{limit}} categorias, sem contar as arquivadas. No Premium não há limite.',
 	followsLanguage: 'Acompanha o idioma do app até ser renomeada.',
 	icon: 'Ícone',
 	archive: 'Arquivar',

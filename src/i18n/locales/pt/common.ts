@@ -29,7 +29,7 @@ export const commonMessages: Translation<typeof english> = {
 	language: 'Idioma',
 	payDay: 'Dia do pagamento',
 	bills: 'Contas',
-	searchCurrencies: 'Buscar outras moedas',
+	searchCurrencies: 'Buscar moeda',
 	noCurrencyMatch: 'Nenhuma moeda encontrada. Tente o código de três letras, como USD.',
 	dayOfMonth_ordinal_one: 'Dia {{count}}',
 	dayOfMonth_ordinal_two: 'Dia {{count}}',
@@ -40,7 +40,7 @@ export const commonMessages: Translation<typeof english> = {
 	notFound: {
 		title: 'Página não encontrada',
 		message: 'Este link não leva a nenhuma tela do Evenday.',
-		action: 'Ir para hoje',
+		action: 'Ir para Hoje',
 	},
 	tabs: {
 		daily: 'Hoje',

@@ -2,11 +2,11 @@ import type { Translation } from '../../translation';
 import type { currencyMessages as english } from '../en/currency';
 
 export const currencyMessages: Translation<typeof english> = {
-	intro: 'Seu orçamento, histórico e patrimônio líquido são contados nesta moeda. Escolha outra para ver como fica o valor de hoje.',
+	intro: 'Seu orçamento, histórico e patrimônio líquido são calculados nesta moeda. Escolha outra para ver como fica o valor de hoje.',
 	newCurrency: 'Nova moeda',
 	rate: 'Confirme o câmbio',
 	preview: {
-		title: 'Para gastar hoje',
+		title: 'Resta para hoje',
 		before: 'em vez de {{amount}}',
 	},
 	explanation:

@@ -8,7 +8,7 @@ export const errorsMessages: Translation<typeof english> = {
 	unexpected: 'Algo deu errado nesta tela. Seus registros estão seguros.',
 	amount: {
 		empty: 'Digite um valor.',
-		malformed: 'Isso não é um valor. Use números e um separador decimal.',
+		malformed: 'Isso não é um valor. Use algarismos e um separador decimal.',
 		zero: 'O valor deve ser maior que zero.',
 		negative: 'O valor não pode ser negativo.',
 		tooLarge: 'O valor pode ser no máximo {{limit}}.',

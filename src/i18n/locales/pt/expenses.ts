@@ -12,11 +12,11 @@ export const expensesMessages: Translation<typeof english> = {
 	allCategories: 'Todas',
 	upcoming: 'Agendado · {{date}}',
 	empty: 'Nenhum lançamento ainda.',
-	logFirst: 'Lançar a primeira despesa',
+	logFirst: 'Registrar a primeira despesa',
 	noMatch: 'Nenhum lançamento corresponde à busca.',
 	showAll: 'Mostrar todos os lançamentos',
 	locked: {
-		action: 'Veja lançamentos antigos com o Premium',
+		action: 'Ver lançamentos antigos com o Premium',
 		message:
 			'Os lançamentos anteriores a {{date}} ficam guardados, mas fora da lista e da busca.',
 	},

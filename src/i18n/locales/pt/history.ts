@@ -4,7 +4,7 @@ import type { historyMessages as english } from '../en/history';
 export const historyMessages: Translation<typeof english> = {
 	budget: 'Orçamento',
 	spent: 'Gasto',
-	saved: 'Poupado',
+	saved: 'Economia',
 	overspent: 'Excedido',
 	leftover: 'Sobra',
 	shortfall: 'Déficit',
@@ -27,10 +27,10 @@ export const historyMessages: Translation<typeof english> = {
 		under: '{{amount}} abaixo',
 		over: '{{amount}} acima',
 	},
-	firstMonth: 'Este é o seu primeiro mês. O próximo começa {{date}}.',
+	firstMonth: 'Este é o seu primeiro mês. Início do próximo: {{date}}.',
 	locked_one: '{{count}} mês anterior está guardado neste celular.',
 	locked_other: '{{count}} meses anteriores estão guardados neste celular.',
-	unlock: 'Veja todos os meses com o Premium',
+	unlock: 'Ver todos os meses com o Premium',
 	unavailableMonth: 'Esse mês não está disponível.',
 	open: 'Ver seus meses',
 	previousMonth: 'Mês anterior',
@@ -41,12 +41,12 @@ export const historyMessages: Translation<typeof english> = {
 	destinations: {
 		surplus: {
 			vault: 'Guardada no cofre',
-			carry: 'Transferida adiante',
+			carry: 'Somada ao orçamento',
 			none: 'Deixada de fora',
 		},
 		deficit: {
 			vault: 'Coberto pelo cofre',
-			carry: 'Transferido adiante',
+			carry: 'Descontado do orçamento',
 			none: 'Deixado de fora',
 		},
 	},
@@ -55,7 +55,7 @@ export const historyMessages: Translation<typeof english> = {
 	previousAmount: '{{month}}: {{amount}}',
 	noCategory: 'Sem categoria',
 	categoriesHint:
-		'Inclui lançamentos de carteiras, parcelados e só de histórico, que não contam como gasto diário.',
+		'Inclui lançamentos de carteiras, divididos e só de histórico, que não contam como gasto diário.',
 	noEntries: 'Nenhum lançamento neste mês',
 	close: {
 		title: 'Fechar o mês',
@@ -64,7 +64,7 @@ export const historyMessages: Translation<typeof english> = {
 		remaining_other: 'Falta fechar mais {{count}} meses.',
 		notLogged_one: '{{count}} dia ficou sem registro.',
 		notLogged_other: '{{count}} dias ficaram sem registro.',
-		actualQuestion: 'Quanto sobrou de verdade depois de {{date}}?',
+		actualQuestion: 'Quanto sobrou de verdade no fim do mês ({{date}})?',
 		actualLabel: 'O que sobrou de verdade',
 		recorded: 'Só pelos lançamentos, dá {{amount}}. Uma estimativa já serve.',
 		surplus: {
@@ -96,5 +96,5 @@ export const historyMessages: Translation<typeof english> = {
 		closeFirst_other:
 			'Feche primeiro os {{count}} meses que terminaram, para as sobras não contarem duas vezes.',
 	},
-	unknown: 'A apurar',
+	unknown: 'Indefinida',
 };

@@ -49,9 +49,9 @@ export const importMessages: Translation<typeof english> = {
 		hint: 'O arquivo pode ser lido de mais de um jeito. Sua resposta vale para todas as linhas.',
 	},
 	dateOrders: {
-		dayFirst: 'Dia primeiro',
-		monthFirst: 'Mês primeiro',
-		yearFirst: 'Ano primeiro',
+		dayFirst: 'Começa pelo dia',
+		monthFirst: 'Começa pelo mês',
+		yearFirst: 'Começa pelo ano',
 	},
 	decimalMarks: {
 		dot: 'Ponto decimal',
@@ -117,7 +117,7 @@ export const importMessages: Translation<typeof english> = {
 		imported: 'Já importado',
 		entry: 'Registrado em {{date}}: {{amount}}',
 		recurring: 'Recorrente: {{name}}, {{amount}}',
-		vault: 'Movimento do cofre em {{date}}',
+		vault: 'Movimentação do cofre em {{date}}',
 		wallet: 'Transferência da carteira em {{date}}',
 	},
 	skippedRows: 'Linhas ignoradas',

@@ -12,7 +12,7 @@ export const notificationsMessages: Translation<typeof english> = {
 		failed: 'Não deu certo. Permita as notificações do Evenday nos ajustes do celular.',
 	},
 	morning: {
-		name: 'Verba pela manhã',
+		name: 'Aviso da manhã',
 		hint: 'Quanto você pode gastar, todo dia às {{time}}',
 	},
 	weekly: {

@@ -3,19 +3,19 @@ import type { onboardingMessages as english } from '../en/onboarding';
 
 export const onboardingMessages: Translation<typeof english> = {
 	tagline: 'Um só número: quanto você pode gastar hoje.',
-	privacy: 'Sem conta e sem anúncios. Seus registros ficam neste celular.',
+	privacy: 'Sem cadastro e sem anúncios. Seus registros ficam neste celular.',
 	start: 'Começar do zero',
 	restore: 'Restaurar um backup',
 	progress: 'Etapa {{step}} de {{total}}',
 	salary: 'Salário',
 	skip: 'Pular',
 	income: {
-		title: 'Sua receita',
+		title: 'Suas receitas',
 		description: 'Quanto cai na sua conta a cada pagamento, já com os descontos?',
 		label: 'Valor líquido',
 		nextPayDay: 'Próximo pagamento',
 		monthlyHint: 'Seu mês começa no dia do pagamento, ou no máximo no dia 28.',
-		weeklyHint: 'Seu mês começa no dia 1 e conta todos os pagamentos dele.',
+		weeklyHint: 'Seu mês começa no dia 1º e inclui todos os pagamentos que caem nele.',
 		none: 'Não tenho receita fixa',
 	},
 	bills: {
@@ -27,7 +27,7 @@ export const onboardingMessages: Translation<typeof english> = {
 	savings: {
 		title: 'Suas economias',
 		description: 'O que você já guardou vai para o cofre, sem afetar o orçamento deste mês.',
-		label: 'Economias atuais',
+		label: 'Economias anteriores',
 	},
 	balance: {
 		title: 'O que resta',
@@ -37,7 +37,8 @@ export const onboardingMessages: Translation<typeof english> = {
 	},
 	result: {
 		title: 'Tudo pronto',
-		description: 'Gaste menos que isso e os próximos dias sobem. Gaste mais e eles caem.',
+		description:
+			'Se você gastar menos, a verba dos próximos dias sobe. Se gastar mais, ela cai.',
 		label: 'Você pode gastar hoje',
 		basis_one: '{{pool}} para {{count}} dia',
 		basis_other: '{{pool}} em {{count}} dias',

@@ -8,7 +8,7 @@ export const portfolioMessages: Translation<typeof english> = {
 	addAsset: 'Adicionar ativo',
 	addFirstAsset: 'Adicionar um ativo',
 	editAsset: 'Editar ativo',
-	empty: 'Adicione dinheiro, ações ou cripto para ver seu patrimônio líquido em um só gráfico.',
+	empty: 'Adicione dinheiro, ações ou criptos para ver seu patrimônio líquido em um só gráfico.',
 	chart: '{{name}} ao longo do tempo',
 	focus: 'Exibido no gráfico',
 	range: 'Período',
@@ -39,8 +39,10 @@ export const portfolioMessages: Translation<typeof english> = {
 		wallet: 'Carteira',
 	},
 	shares_one: '{{quantity}} ação',
+	shares_many: '{{quantity}} ações',
 	shares_other: '{{quantity}} ações',
 	coins_one: '{{quantity}} unidade',
+	coins_many: '{{quantity}} unidades',
 	coins_other: '{{quantity}} unidades',
 	status: {
 		noPrice: 'Ainda sem cotação',
@@ -57,8 +59,8 @@ export const portfolioMessages: Translation<typeof english> = {
 	noDisplayRate:
 		'Ainda não há câmbio para {{currency}}, por isso os ativos aparecem na sua moeda principal.',
 	premium: {
-		action: 'Ter cotações automáticas',
-		message: 'O Premium mantém ações e cripto em dia.',
+		action: 'Ativar cotações automáticas',
+		message: 'O Premium mantém ações e criptos em dia.',
 	},
 	currency: {
 		title: 'Moeda de exibição',
@@ -72,7 +74,7 @@ export const portfolioMessages: Translation<typeof english> = {
 		title: 'Arquivados',
 		action: 'Arquivar ativo',
 		done: 'Arquivado. O histórico permanece.',
-		restore: 'Desarquivar {{name}}',
+		restore: 'Reativar {{name}}',
 	},
 	form: {
 		type: 'Tipo de ativo',

@@ -3,15 +3,15 @@ import type { premiumMessages as english } from '../en/premium';
 
 export const premiumMessages: Translation<typeof english> = {
 	title: 'Premium',
-	headline: 'Pague uma vez, fique com ele',
-	pitch: 'Sem assinatura, sem conta e sem anúncios.',
+	headline: 'Pague uma vez, use para sempre',
+	pitch: 'Sem assinatura, sem cadastro e sem anúncios.',
 	ownedHeadline: 'Você tem o Premium',
 	owned: 'Obrigado. Tudo abaixo está liberado.',
 	reasons: {
 		recurringItems:
-			'A versão gratuita permite {{recurringItems}} itens recorrentes. O seu fica guardado e é salvo após a compra.',
+			'A versão gratuita inclui {{recurringItems}} itens recorrentes. O seu fica guardado e é salvo após a compra.',
 		categories:
-			'A versão gratuita permite {{categories}} categorias. A sua fica guardada e é salva após a compra.',
+			'A versão gratuita inclui {{categories}} categorias. A sua fica guardada e é salva após a compra.',
 		history:
 			'A versão gratuita mostra os últimos {{historyMonths}} meses. Os meses anteriores continuam todos aqui.',
 		prices: 'As cotações automáticas fazem parte do Premium. Sem ele, você digita o valor de cada ativo.',
@@ -31,7 +31,7 @@ export const premiumMessages: Translation<typeof english> = {
 		},
 		history: {
 			title: 'Histórico ilimitado',
-			detail: 'Veja e pesquise todos os meses',
+			detail: 'Veja e busque em todos os meses',
 		},
 		prices: {
 			title: 'Cotações automáticas',
@@ -43,7 +43,7 @@ export const premiumMessages: Translation<typeof english> = {
 		},
 		widgets: {
 			title: 'Widgets',
-			detail: 'Na tela de início e na de bloqueio',
+			detail: 'Na tela inicial e na tela bloqueada',
 		},
 	},
 	purchase: 'Comprar o Premium',

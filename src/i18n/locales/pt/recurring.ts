@@ -11,7 +11,7 @@ export const recurringMessages: Translation<typeof english> = {
 	schedule: '{{frequency}} · próxima em {{date}}',
 	needsRate: 'Falta o câmbio',
 	freeLimit:
-		'A versão grátis inclui {{limit}} itens recorrentes, contando as receitas. No Premium não há limite.',
+		'A versão gratuita inclui {{limit}} itens recorrentes, contando as receitas. No Premium não há limite.',
 	kinds: {
 		expense: 'Conta',
 		income: 'Receita',
@@ -37,7 +37,7 @@ export const recurringMessages: Translation<typeof english> = {
 		thisMonth: 'Neste mês',
 		nextMonth: 'No próximo mês',
 		nextDate: 'Na próxima data',
-		passed: 'Conta desde {{date}}, que já passou',
+		passed: 'Vale desde {{date}}, que já passou',
 		firstDue: 'Primeira vez em {{date}}',
 		required: 'Escolha quando deve começar.',
 	},
@@ -45,7 +45,7 @@ export const recurringMessages: Translation<typeof english> = {
 		thisPeriod: 'Reserva {{amount}} por mês',
 		nextPeriod: 'Reserva {{amount}} por mês a partir do próximo',
 		due: 'Tira {{amount}} deste mês',
-		shareHint: 'Em parcelas iguais até o vencimento.',
+		shareHint: 'Em partes iguais até o vencimento.',
 		dueHint: 'Vence neste mês e ainda não há nada reservado.',
 		soFar: 'Os meses anteriores já reservaram {{amount}}.',
 	},

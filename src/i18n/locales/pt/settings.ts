@@ -39,7 +39,7 @@ export const settingsMessages: Translation<typeof english> = {
 	},
 	privacy: {
 		title: 'Privacidade',
-		summary: 'O Evenday não tem conta, anúncios nem análise de uso.',
+		summary: 'O Evenday não tem cadastro, anúncios nem análise de uso.',
 		device: {
 			title: 'Seus registros',
 			body: 'Seus lançamentos, orçamento, cofre e ativos ficam neste celular, e o iPhone os inclui no próprio backup. O servidor do Evenday nunca os recebe. Um arquivo importado é lido no celular, e uma exportação vai só para onde você a enviar.',

@@ -34,11 +34,11 @@ export const surfacesMessages: Translation<typeof english> = {
 	access: {
 		trial_one: 'Resta {{count}} dia do seu teste grátis.',
 		trial_other: 'Restam {{count}} dias do seu teste grátis.',
-		trialAction: 'Mantenha os widgets com o Premium',
+		trialAction: 'Manter os widgets com o Premium',
 		locked: 'Seu teste grátis terminou.',
-		lockedAction: 'Desbloqueie os widgets com o Premium',
+		lockedAction: 'Liberar os widgets com o Premium',
 		premium: 'Os widgets estão liberados com o Premium.',
-		legacy: 'Você chegou cedo, então os widgets continuam grátis.',
+		legacy: 'Você usa o Evenday desde o início, então os widgets continuam grátis.',
 	},
 	add: {
 		widget: 'Adicionar o widget',
@@ -49,19 +49,19 @@ export const surfacesMessages: Translation<typeof english> = {
 		iosHome: {
 			title: 'Tela de Início',
 			summary: 'O que resta hoje e + para registrar',
-			step1: 'Mantenha a Tela de Início pressionada e toque em Editar e Adicionar Widget.',
+			step1: 'Mantenha a Tela de Início pressionada e toque em “Editar” e “Adicionar Widget”.',
 			step2: 'Escolha o Evenday e um tamanho. O largo mostra também amanhã e suas categorias recentes.',
 		},
 		lockScreen: {
 			title: 'Tela Bloqueada',
 			summary: 'Veja sem desbloquear',
-			step1: 'Mantenha a Tela Bloqueada pressionada, toque em Personalizar e na área de widgets.',
+			step1: 'Mantenha a Tela Bloqueada pressionada, toque em “Personalizar” e na área de widgets.',
 			step2: 'Escolha o Evenday e adicione “Resta hoje”, o botão + ou os dois.',
 		},
 		watchFace: {
 			title: 'Mostrador do relógio',
 			summary: 'O que resta, no seu pulso',
-			step1: 'Mantenha o mostrador pressionado, toque em Editar e deslize até as complicações.',
+			step1: 'Mantenha o mostrador pressionado, toque em “Editar” e deslize até as complicações.',
 			step2: 'Toque em uma e escolha o Evenday.',
 		},
 		siri: {
@@ -73,13 +73,13 @@ export const surfacesMessages: Translation<typeof english> = {
 		control: {
 			title: 'Central de Controle',
 			summary: 'Registre de dentro de qualquer app',
-			step1: 'No iOS 18 ou posterior, abra a Central de Controle e toque em + e Adicionar um Controle.',
+			step1: 'No iOS 18 ou posterior, abra a Central de Controle e toque em + e “Adicionar um Controle”.',
 			step2: 'Busque o Evenday e escolha “Nova despesa”.',
 		},
 		actionButton: {
 			title: 'Botão de Ação',
 			summary: 'Registre sem abrir o app',
-			step1: 'Nos Ajustes do iPhone, abra Botão de Ação e deslize até Atalho.',
+			step1: 'Nos Ajustes do iPhone, abra “Botão de Ação” e deslize até “Atalho”.',
 			step2: 'Escolha o Evenday e “Registrar despesa”. A ação também está no app Atalhos.',
 		},
 		watchApp: {
@@ -91,7 +91,7 @@ export const surfacesMessages: Translation<typeof english> = {
 		androidHome: {
 			title: 'Tela inicial',
 			summary: 'O que resta hoje e + para registrar',
-			step1: 'Mantenha a tela inicial pressionada e toque em Widgets.',
+			step1: 'Mantenha a tela inicial pressionada e toque em “Widgets”.',
 			step2: 'Arraste o Evenday para a tela. Aumente a altura para ver também amanhã.',
 		},
 		tile: {

@@ -16,7 +16,7 @@ export const vaultMessages: Translation<typeof english> = {
 		withdraw: 'Retirada',
 	},
 	leftoverOf: 'Sobra de {{month}}',
-	deficitOf: 'Excesso de {{month}}',
+	deficitOf: 'Déficit de {{month}}',
 	added: {
 		opening: 'Economias adicionadas: {{amount}}',
 		deposit: 'Depositado: {{amount}}',
@@ -58,7 +58,7 @@ export const vaultMessages: Translation<typeof english> = {
 		shortfall: 'Ainda faltam {{amount}}',
 		nextMilestone: 'Próximo: {{amount}}',
 		milestones:
-			'{{percent}} da meta guardados. Marcos atingidos: {{reachedCount}} de {{totalCount}}.',
+			'Você guardou {{percent}} da meta. Marcos atingidos: {{reachedCount}} de {{totalCount}}.',
 	},
 	advice: {
 		catchUp: 'Recuperar o ritmo',

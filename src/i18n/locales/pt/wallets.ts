@@ -11,13 +11,13 @@ export const walletsMessages: Translation<typeof english> = {
 	currencyFixed: 'A moeda da carteira não muda depois da primeira movimentação.',
 	totalCost: 'Total pelo seu câmbio',
 	howToPay:
-		'Para gastar de uma carteira, escolha-a em “{{paidFrom}}” ao lançar a despesa. A verba de hoje não muda.',
+		'Para gastar de uma carteira, escolha-a em “{{paidFrom}}” ao registrar a despesa. A verba de hoje não muda.',
 	balance: 'Saldo',
 	cost: 'Pelo seu câmbio',
 	averageRate: 'Câmbio médio',
 	noMovements: 'Nada por aqui ainda. Transfira dinheiro para começar.',
 	actions: {
-		transferIn: 'Transferir para cá',
+		transferIn: 'Transferir para a carteira',
 		extra: 'Dinheiro extra',
 		transferOut: 'Retirar',
 	},
@@ -34,7 +34,7 @@ export const walletsMessages: Translation<typeof english> = {
 		transferOut: 'O dinheiro não usado sai da carteira pelo que custou.',
 	},
 	yourRate: 'Seu câmbio: {{rate}}',
-	countsAs: 'Conta como {{amount}}',
+	countsAs: 'Equivale a {{amount}}',
 	wholeBalance: 'Tudo: {{amount}}',
 	movedOut: 'Retirado: {{amount}}',
 	source: {
@@ -50,7 +50,7 @@ export const walletsMessages: Translation<typeof english> = {
 	archive: {
 		section: 'Arquivadas',
 		action: 'Arquivar esta carteira',
-		done: 'Arquivada: {{name}}',
+		done: 'Carteira “{{name}}” arquivada',
 		notice: 'Esta carteira está arquivada. O histórico continua aqui.',
 		bringBack: 'Reativar',
 	},
