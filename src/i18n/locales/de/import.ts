@@ -100,6 +100,7 @@ export const importMessages: Translation<typeof english> = {
 		excessCategories_other:
 			'{{count}} Kategorien liegen über deinem Limit. Ihre Einträge bleiben ohne Kategorie.',
 		selected: 'Ausgewählt',
+		possibleBillPart: 'Abwählen, falls schon in „{{name}}“ enthalten',
 	},
 	groups: {
 		counted: {
@@ -121,6 +122,7 @@ export const importMessages: Translation<typeof english> = {
 		recurring: 'Wiederkehrend: {{name}}, {{amount}}',
 		vault: 'Tresorbewegung vom {{date}}',
 		wallet: 'Geldbörsen-Umbuchung vom {{date}}',
+		billPart: 'Vermutlich Teil von „{{name}}“ ({{amount}})',
 	},
 	skippedRows: 'Ignorierte Zeilen',
 	skipReasons: {

@@ -93,6 +93,7 @@ export const importMessages = {
 		excessCategories_other:
 			'{{count}} categories are over your limit. Their entries are imported without one.',
 		selected: 'Selected',
+		possibleBillPart: 'Untick if “{{name}}” already covers it',
 	},
 	groups: {
 		counted: {
@@ -114,6 +115,7 @@ export const importMessages = {
 		recurring: 'Recurring: {{name}}, {{amount}}',
 		vault: 'Vault movement of {{date}}',
 		wallet: 'Wallet transfer of {{date}}',
+		billPart: 'Probably part of “{{name}}” ({{amount}})',
 	},
 	skippedRows: 'Skipped rows',
 	skipReasons: {

@@ -98,6 +98,7 @@ export const importMessages: Translation<typeof english> = {
 		excessCategories_other:
 			'{{count}} catégories dépassent votre limite. Leurs opérations restent sans catégorie.',
 		selected: 'Sélection',
+		possibleBillPart: 'Décochez si elle est déjà comprise dans « {{name}} »',
 	},
 	groups: {
 		counted: {
@@ -119,6 +120,7 @@ export const importMessages: Translation<typeof english> = {
 		recurring: 'Récurrent : {{name}}, {{amount}}',
 		vault: 'Mouvement du coffre du {{date}}',
 		wallet: 'Transfert de porte-monnaie du {{date}}',
+		billPart: 'Sans doute comprise dans « {{name}} » ({{amount}})',
 	},
 	skippedRows: 'Lignes ignorées',
 	skipReasons: {

@@ -98,6 +98,7 @@ export const importMessages: Translation<typeof english> = {
 		excessCategories_other:
 			'{{count}} categorie superano il tuo limite. Le loro voci restano senza categoria.',
 		selected: 'Selezionate',
+		possibleBillPart: 'Deseleziona se è già inclusa in “{{name}}”',
 	},
 	groups: {
 		counted: {
@@ -119,6 +120,7 @@ export const importMessages: Translation<typeof english> = {
 		recurring: 'Ricorrente: {{name}}, {{amount}}',
 		vault: 'Movimento in cassaforte ({{date}})',
 		wallet: 'Trasferimento del portafoglio ({{date}})',
+		billPart: 'Probabilmente inclusa in “{{name}}” ({{amount}})',
 	},
 	skippedRows: 'Righe saltate',
 	skipReasons: {

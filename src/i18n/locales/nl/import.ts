@@ -100,6 +100,7 @@ export const importMessages: Translation<typeof english> = {
 		excessCategories_other:
 			'{{count}} categorieën vallen buiten je limiet. Die boekingen krijgen geen categorie.',
 		selected: 'Geselecteerd',
+		possibleBillPart: 'Vink uit als dit al in ‘{{name}}’ zit',
 	},
 	groups: {
 		counted: {
@@ -121,6 +122,7 @@ export const importMessages: Translation<typeof english> = {
 		recurring: 'Terugkerend: {{name}}, {{amount}}',
 		vault: 'Kluismutatie van {{date}}',
 		wallet: 'Portemonneemutatie van {{date}}',
+		billPart: 'Waarschijnlijk onderdeel van ‘{{name}}’ ({{amount}})',
 	},
 	skippedRows: 'Overgeslagen rijen',
 	skipReasons: {

@@ -98,6 +98,7 @@ export const importMessages: Translation<typeof english> = {
 		excessCategories_other:
 			'{{count}} categorias passam do seu limite. Os lançamentos delas ficam sem categoria.',
 		selected: 'Selecionados',
+		possibleBillPart: 'Desmarque se já estiver em “{{name}}”',
 	},
 	groups: {
 		counted: {
@@ -119,6 +120,7 @@ export const importMessages: Translation<typeof english> = {
 		recurring: 'Recorrente: {{name}}, {{amount}}',
 		vault: 'Movimentação do cofre em {{date}}',
 		wallet: 'Transferência da carteira em {{date}}',
+		billPart: 'Provavelmente parte de “{{name}}” ({{amount}})',
 	},
 	skippedRows: 'Linhas ignoradas',
 	skipReasons: {
