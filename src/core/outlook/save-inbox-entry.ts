@@ -5,7 +5,7 @@
 import { getCurrentPeriod, getWritableDay, isDayClosed } from '../budget/periods';
 import { getEarlierDay, getLaterDay, isDayInRange, type Day } from '../calendar';
 import { getEntryDayRange } from '../input/dates';
-import { listRecords, type ChangeContext, type Ledger } from '../ledger/ledger';
+import { listRecords, updateHead, type ChangeContext, type Ledger } from '../ledger/ledger';
 import type { Currency, DecimalString } from '../money';
 import type { Head } from '../records/head';
 import { saveTransaction } from '../transactions/save';
@@ -22,7 +22,8 @@ function getTransactionDay(head: Head, entry: InboxEntry, today: Day): Day {
 function isSaved(ledger: Ledger, entry: InboxEntry, day: Day): boolean {
 	const firstDay = getEarlierDay(entry.day, day);
 	const range = { firstDay, lastDay: getLaterDay(day, ledger.head.currentDay) };
-	return listRecords(ledger, 'transactions', range).some(({ id }) => id === entry.id);
+	const records = [...listRecords(ledger, 'transactions', range), ...ledger.head.unratedPostings];
+	return records.some(({ id }) => id === entry.id);
 }
 
 /**
@@ -47,9 +48,14 @@ export function saveInboxEntry(ledger: Ledger, entry: InboxEntry, context: Chang
 	const time = day === entry.day ? entry.time : undefined;
 	// A restore may have replaced the categories since the entry was made.
 	const categoryId = head.categories.find((category) => category.id === entry.categoryId)?.id;
+	const expense = { id, kind: 'expense', amount, currency, day, time, categoryId } as const;
+	if (currency !== head.settings.mainCurrency && rateToMain === undefined) {
+		const unratedPostings = [...head.unratedPostings, { ...expense, name: '' }];
+		return updateHead(ledger, { unratedPostings });
+	}
 	return saveTransaction(
 		ledger,
-		{ id, kind: 'expense', amount, currency, rateToMain, day, time, categoryId, note: '' },
+		{ ...expense, rateToMain, note: '' },
 		// The time of creation decides whether a stated balance already includes the entry.
 		{ ...context, timestamp: entry.createdAt }
 	);

@@ -8,10 +8,12 @@ import {
 	daySchema,
 	decimalSchema,
 	idSchema,
+	MAX_NAME_LENGTH,
 	minorSchema,
 	monthSchema,
 	nameSchema,
 	signedMinorSchema,
+	timeSchema,
 	timestampSchema,
 } from './fields';
 
@@ -72,11 +74,14 @@ export const recurringItemSchema = z.object({
 	reserve: z.object({ amountMain: signedMinorSchema, periodCount: countSchema }).optional(),
 });
 
-/** A due date that passed while its item had no rate. */
+/** A due date that passed while its item had no rate, or an inbox entry that has none. */
 export const unratedPostingSchema = z.object({
 	...recurringAmountFields,
-	recurringId: idSchema,
+	/** An inbox entry has an empty `name`, a `time` and no `recurringId`. */
+	name: z.string().max(MAX_NAME_LENGTH),
+	recurringId: idSchema.optional(),
 	day: daySchema,
+	time: timeSchema.optional(),
 });
 
 /** `leftover = income + adjustments − fixed − savedToVault − spent`. */

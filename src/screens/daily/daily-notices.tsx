@@ -39,7 +39,7 @@ export function DailyNotices({ head }: { head: Head }): ReactElement {
 				<Notice
 					icon={Coins}
 					message={t('daily.missingRate.message', {
-						name: withoutRate.name,
+						name: withoutRate.name || t('common.kinds.expense'),
 						amount: formatMoney(withoutRate.amount, withoutRate.currency),
 					})}
 					action={{

@@ -55,7 +55,7 @@ function RateForm({
 		>
 			<Text className="px-5 py-3">
 				{t('daily.missingRate.message', {
-					name: item.name,
+					name: item.name || t('common.kinds.expense'),
 					amount: formatMoney(item.amount, item.currency),
 				})}
 			</Text>

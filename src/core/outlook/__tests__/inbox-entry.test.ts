@@ -2,6 +2,8 @@ import { Scenario } from '../../../../test/scenario';
 import { createInboxEntry } from '../../../../test/surfaces/outlook-fixtures';
 import { closePeriod } from '../../budget/close';
 import { correctBalance } from '../../budget/stated-balance';
+import { findAmountWithoutRate } from '../../recurring/item-amount';
+import { applyRecurringRates } from '../../recurring/postings';
 import { parseInboxEntry } from '../inbox-entry';
 import { saveInboxEntry } from '../save-inbox-entry';
 
@@ -113,5 +115,37 @@ describe('saveInboxEntry', () => {
 		expect(
 			deliverEntry(new Scenario({ income }), createInboxEntry({ currency: 'USD' }))
 		).toMatchObject([{ amountMain: 36_00 }]);
+	});
+});
+
+describe('saveInboxEntry with no rate for the entry’s currency', () => {
+	const entry = createInboxEntry({ currency: 'USD' });
+
+	it('reports the entry as needing a rate', () => {
+		const scenario = new Scenario();
+		deliverEntry(scenario, entry);
+
+		expect(findAmountWithoutRate(scenario.head)).toMatchObject({
+			amount: 40_00,
+			currency: 'USD',
+		});
+	});
+
+	it('stores a repeated delivery once', () => {
+		const scenario = new Scenario();
+		deliverEntry(scenario, entry);
+		deliverEntry(scenario, entry);
+
+		expect(scenario.head.unratedPostings).toHaveLength(1);
+	});
+
+	it('counts the entry as spending once it has a rate', () => {
+		const scenario = new Scenario();
+		deliverEntry(scenario, entry);
+		scenario.applyChange((ledger, context) =>
+			applyRecurringRates(ledger, () => '0.9', context)
+		);
+
+		expect(scenario.figures.spent).toBe(36_00);
 	});
 });

@@ -65,12 +65,14 @@ it('discards an invalid file and saves the entry beside it', async () => {
 	expect(surfaces.inbox).toEqual([]);
 });
 
-it('keeps an entry that has no rate and saves the entry beside it', async () => {
-	surfaces.addEntry(createInboxEntry({ id: 'foreign', currency: 'USD' }));
-	surfaces.addEntry(createInboxEntry());
+it('stores an entry that has no rate in the ledger', async () => {
+	surfaces.addEntry(createInboxEntry({ currency: 'USD' }));
+	await launchAppCore(services);
 
-	expect(await launchAndGetFigures()).toMatchObject({ spent: 40_00 });
-	expect(surfaces.inbox).toMatchObject([{ id: 'foreign' }]);
+	const app = await launchAppCore(services);
+
+	expect(app.ledger.getState().ledger.head.unratedPostings).toMatchObject([{ currency: 'USD' }]);
+	expect(surfaces.inbox).toEqual([]);
 });
 
 it('opens the ledger when the inbox cannot be read', async () => {
