@@ -16,9 +16,14 @@ void SplashScreen.preventAutoHideAsync();
 
 const routes = require.context('../../../app', true, /\.tsx?$/);
 
+/** Separate from `AppRoot`, because rendering `ExpoRoot` again remounts every screen. */
+function PaletteProvider({ children }: { children: ReactElement }): ReactElement {
+	const palette = useColorScheme() === 'dark' ? PALETTES.dark : PALETTES.light;
+	return <PaletteContext value={palette}>{children}</PaletteContext>;
+}
+
 /** What both entry points render. The splash screen stays until records and fonts have loaded. */
 export function AppRoot({ app }: { app: App }): ReactElement | null {
-	const palette = useColorScheme() === 'dark' ? PALETTES.dark : PALETTES.light;
 	const [areFontsLoaded, fontError] = useFonts(FONTS);
 	const [isStateLoaded, setIsStateLoaded] = useState(false);
 	const isReady = isStateLoaded && (areFontsLoaded || fontError !== null);
@@ -37,9 +42,9 @@ export function AppRoot({ app }: { app: App }): ReactElement | null {
 	return (
 		<AppContext value={app}>
 			<I18nextProvider i18n={app.i18n}>
-				<PaletteContext value={palette}>
+				<PaletteProvider>
 					<ExpoRoot context={routes} />
-				</PaletteContext>
+				</PaletteProvider>
 			</I18nextProvider>
 		</AppContext>
 	);
