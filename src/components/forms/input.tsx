@@ -1,4 +1,5 @@
 import {
+	use,
 	useEffect,
 	useImperativeHandle,
 	useRef,
@@ -10,6 +11,8 @@ import {
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { usePalette } from '@/theme/use-palette';
+
+import { SheetOpeningContext } from '../ui/sheet-context';
 
 export type InputHandle = { focus: () => void };
 
@@ -43,10 +46,15 @@ export function Input({
 	const [isFocused, setIsFocused] = useState(false);
 	useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
 
+	// KeyboardAwareScrollView measures an input on focus. In a sheet that is still below the
+	// keyboard it would scroll the input out of view.
+	const isSheetOpening = use(SheetOpeningContext);
+	const shouldFocus = autoFocus && (IS_WEB || !isSheetOpening);
+
 	// A browser's own autofocus scrolls a sheet that is still sliding in.
 	useEffect(() => {
-		if (autoFocus && IS_WEB) inputRef.current?.focus({ preventScroll: true });
-	}, [autoFocus]);
+		if (shouldFocus) inputRef.current?.focus({ preventScroll: true });
+	}, [shouldFocus]);
 
 	return (
 		<View
@@ -57,7 +65,7 @@ export function Input({
 				{...props}
 				ref={inputRef}
 				aria-invalid={hasError}
-				autoFocus={autoFocus && !IS_WEB}
+				autoFocus={shouldFocus && !IS_WEB}
 				placeholderTextColor={palette.muted}
 				cursorColor={palette.accent}
 				selectionColor={Platform.select({ ios: palette.accent })}

@@ -8,6 +8,7 @@ import { useI18n } from '@/i18n/use-i18n';
 import { closeScreen } from './close-screen';
 import { Confirmation } from './confirmation';
 import { KeyboardLayout } from './keyboard-layout';
+import { SheetOpeningContext } from './sheet-context';
 import { Text } from './text';
 import { useDialogFocus } from './use-dialog-focus';
 import { useHardwareBack } from './use-hardware-back';
@@ -84,7 +85,9 @@ export function Sheet({
 	const { t } = useI18n();
 	const insets = useSafeAreaInsets();
 	const dialogRef = useDialogFocus(closeScreen);
+	const [isOpening, setIsOpening] = useState(true);
 	const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+	const handleOpened = useCallback(() => setIsOpening(false), []);
 	const requestClose = useCallback(
 		() => (isDirty ? setIsConfirmingDiscard(true) : closeScreen()),
 		[isDirty]
@@ -127,6 +130,7 @@ export function Sheet({
 				enableOverDrag={false}
 				overDragResistanceFactor={0}
 				enablePanDownToClose={!isDirty}
+				onChange={handleOpened}
 				onClose={closeScreen}
 				handleComponent={SheetHandle}
 				backgroundComponent={null}
@@ -141,7 +145,7 @@ export function Sheet({
 						footer={isConfirmingDiscard ? discardConfirmation : footer}
 						bottomInset={insets.bottom}
 					>
-						{children}
+						<SheetOpeningContext value={isOpening}>{children}</SheetOpeningContext>
 					</KeyboardLayout>
 				</View>
 			</BottomSheet>
