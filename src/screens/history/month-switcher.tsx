@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
@@ -29,7 +29,7 @@ export function MonthSwitcher({ month, onPrevious, onNext }: MonthSwitcherProps)
 				disabled={!onPrevious}
 				onPress={() => onPrevious?.()}
 			/>
-			<View aria-live="polite" className="min-w-40 shrink">
+			<View aria-live={Platform.select({ web: 'polite' })} className="min-w-40 shrink">
 				<Text
 					variant="strong"
 					role="heading"

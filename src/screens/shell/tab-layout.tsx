@@ -7,7 +7,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Sun from 'lucide-react-native/icons/sun';
 import Vault from 'lucide-react-native/icons/vault';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -25,7 +25,8 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
 		const tone = isSelected ? 'ink' : 'muted';
 		return (
 			<Pressable
-				role="tab"
+				// iOS has no tab trait, so VoiceOver would read the tab as plain text.
+				role={Platform.OS === 'ios' ? 'button' : 'tab'}
 				aria-selected={isSelected}
 				accessibilityShowsLargeContentViewer
 				accessibilityLargeContentTitle={label}
