@@ -56,8 +56,11 @@ export function createDateFormatter(locale: string): DateFormatter {
 		return replaceNarrowSpaces(format.format(new Date(`${day}T${time}:00Z`)));
 	}
 
-	const formatDay: DateFormatter['formatDay'] = (day, style) =>
-		formatDateTime(day, '12:00', DAY_STYLES[style]);
+	const formatDay: DateFormatter['formatDay'] = (day, style) => {
+		const text = formatDateTime(day, '12:00', DAY_STYLES[style]);
+		// French writes the first of the month as an ordinal, which `Intl` does not.
+		return locale.startsWith('fr') ? text.replace(/\b1(?=\s)/, '1er') : text;
+	};
 	const formatTime: DateFormatter['formatTime'] = (time) =>
 		formatDateTime('2000-01-01', time, TIME_STYLE);
 	const formatNearbyDay: DateFormatter['formatNearbyDay'] = (day, today) =>

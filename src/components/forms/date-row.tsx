@@ -72,9 +72,10 @@ function DatePickerRow({
 		);
 	}
 
+	const initialDay = value ?? minDay ?? today;
 	const pickerProps = {
 		// Noon exists on every date in every time zone; midnight does not.
-		value: createLocalDate(value ?? minDay ?? today, '12:00'),
+		value: createLocalDate(initialDay, '12:00'),
 		minimumDate: minDay ? createLocalDate(minDay) : undefined,
 		maximumDate: maxDay ? createLocalDate(maxDay, '23:59') : undefined,
 		onValueChange: (_event: unknown, date: Date) => onChange(getLocalTime(date).today),
@@ -86,6 +87,8 @@ function DatePickerRow({
 			icon={Calendar}
 			label={label}
 			value={valueLabel}
+			// The picker reports no change for a tap on the day that it opens with.
+			onExpand={() => value === null && onChange(initialDay)}
 			renderPicker={() => (
 				<DateTimePicker
 					{...pickerProps}

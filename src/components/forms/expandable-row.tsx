@@ -12,6 +12,7 @@ type ExpandableRowProps = {
 	value: string;
 	icon?: LucideIcon;
 	variant?: RowProps['variant'];
+	onExpand?: () => void;
 	renderPicker: (collapse: () => void) => ReactNode;
 };
 
@@ -21,12 +22,14 @@ export function ExpandableRow({
 	value,
 	icon,
 	variant,
+	onExpand,
 	renderPicker,
 }: ExpandableRowProps): ReactElement {
 	const [isExpanded, setIsExpanded] = useState(false);
 
 	function togglePicker(): void {
 		Keyboard.dismiss();
+		if (!isExpanded) onExpand?.();
 		setIsExpanded(!isExpanded);
 	}
 

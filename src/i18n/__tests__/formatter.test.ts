@@ -42,3 +42,10 @@ test.each(TIME_ZONES)('a stored date reads the same in %s', (timeZone) => {
 	setTimeZone(timeZone);
 	expect(createDateFormatter('de-DE').formatDay('2027-06-12', 'long')).toBe('Samstag, 12. Juni');
 });
+
+test.each([
+	['2027-01-01', '1er janv.'],
+	['2027-01-21', '21 janv.'],
+])('French writes %s as "%s"', (day, expected) => {
+	expect(getFormatter('fr-FR').formatDay(day, 'short')).toBe(expected);
+});

@@ -66,3 +66,9 @@ test.each([
 ])('a phone set to %j starts in %s', (codes, expected) => {
 	expect(getDefaultLanguage(codes.map((languageCode) => ({ languageCode })))).toBe(expected);
 });
+
+test('a value that ends in a dot ends its sentence with one dot', () => {
+	expect(createI18n('en-DK').t('daily.note.tomorrowStarts', { amount: '70,00 kr.' })).toBe(
+		'Tomorrow starts at 70,00 kr.'
+	);
+});

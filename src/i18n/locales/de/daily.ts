@@ -56,7 +56,7 @@ export const dailyMessages: Translation<typeof english> = {
 	missingRate: {
 		action: 'Kurs eingeben',
 		message: '{{name}} ({{amount}}) zählt erst mit einem Kurs.',
-		none: 'Alle wiederkehrenden Posten haben einen Kurs.',
+		none: 'Nichts wartet auf einen Kurs.',
 	},
 	allEntries: 'Alle {{count}} Einträge ansehen',
 };

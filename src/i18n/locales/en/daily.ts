@@ -53,7 +53,7 @@ export const dailyMessages = {
 	missingRate: {
 		action: 'Enter the rate',
 		message: '{{name}} ({{amount}}) needs a rate before it can count.',
-		none: 'Every recurring item has a rate.',
+		none: 'Nothing is waiting for a rate.',
 	},
 	allEntries: 'See all {{count}} entries',
 } as const;

@@ -56,7 +56,7 @@ export const dailyMessages: Translation<typeof english> = {
 	missingRate: {
 		action: 'Saisir le taux',
 		message: '{{name}} ({{amount}}) ne comptera qu’avec un taux.',
-		none: 'Tous les éléments récurrents ont un taux.',
+		none: 'Rien n’attend de taux.',
 	},
 	allEntries: 'Voir les {{count}} opérations',
 };

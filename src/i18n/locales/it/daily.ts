@@ -56,7 +56,7 @@ export const dailyMessages: Translation<typeof english> = {
 	missingRate: {
 		action: 'Inserisci il cambio',
 		message: '{{name}} ({{amount}}) non conta finché manca il cambio.',
-		none: 'Tutte le voci ricorrenti hanno un cambio.',
+		none: 'Niente è in attesa di un cambio.',
 	},
 	allEntries: 'Vedi tutte le voci ({{count}})',
 };

@@ -56,7 +56,7 @@ export const dailyMessages: Translation<typeof english> = {
 	missingRate: {
 		action: 'Koers invullen',
 		message: '{{name}} ({{amount}}) telt pas mee met een koers.',
-		none: 'Alle terugkerende posten hebben een koers.',
+		none: 'Er wacht niets op een koers.',
 	},
 	allEntries: 'Alle {{count}} boekingen bekijken',
 };

@@ -56,7 +56,7 @@ export const dailyMessages: Translation<typeof english> = {
 	missingRate: {
 		action: 'Digitar o câmbio',
 		message: '{{name}} ({{amount}}) precisa de um câmbio para entrar no orçamento.',
-		none: 'Todos os itens recorrentes têm câmbio.',
+		none: 'Nada está aguardando um câmbio.',
 	},
 	allEntries: 'Ver os {{count}} lançamentos',
 };
