@@ -7,6 +7,7 @@ import { requireMonths, updateHead, type ChangeContext, type Ledger } from '../l
 import { postDueItems } from '../recurring/postings';
 import { freezeReserves } from '../recurring/reserves';
 import { freezeFunds } from './funds';
+import { truncateAbsences } from './not-logged';
 import { getCurrentPeriod, getPeriodOfDay, savePeriod } from './periods';
 import { buildPeriodBudget, getIncomeTotal, getPartsBefore } from './pool';
 
@@ -37,7 +38,7 @@ function moveBack(ledger: Ledger, targetDay: Day): Ledger {
 		currentDay: targetDay,
 		lastOpenedDay: getEarlierDay(head.lastOpenedDay, targetDay),
 		setupState: head.setupState === 'open' ? 'complete' : head.setupState,
-		absences: head.absences.filter(({ lastDay }) => lastDay < targetDay),
+		absences: truncateAbsences(head, targetDay),
 		periods: head.periods.map((period) =>
 			period.state === 'open' && period.lastDay >= targetDay
 				? { ...period, totals: undefined }

@@ -2,6 +2,7 @@
 import {
 	addDays,
 	countDays,
+	getEarlierDay,
 	intersectRanges,
 	isDayInRange,
 	listDays,
@@ -9,6 +10,7 @@ import {
 	type DayRange,
 } from '../calendar';
 import { listRecords, updateHead, type Ledger } from '../ledger/ledger';
+import type { Head } from '../records/head';
 import { isDayClosed } from './periods';
 
 const MIN_GAP_DAYS = 14;
@@ -24,6 +26,22 @@ export function recordAppOpened(ledger: Ledger): Ledger {
 		lastOpenedDay: currentDay,
 		absences: countDays(absence) >= MIN_GAP_DAYS ? [...absences, absence] : absences,
 	});
+}
+
+/** Returns the absences as they stood on the earlier `day`. */
+export function truncateAbsences({ absences }: Head, day: Day): DayRange[] {
+	return absences
+		.map((absence) => ({
+			...absence,
+			lastDay: getEarlierDay(absence.lastDay, addDays(day, -1)),
+		}))
+		.filter((absence) => countDays(absence) >= MIN_GAP_DAYS);
+}
+
+/** Returns the last day on which an entry can affect whether `day` is logged. */
+export function getLastInfluencingDay({ absences }: Head, day: Day): Day {
+	const isAbsent = absences.some((absence) => isDayInRange(day, absence));
+	return isAbsent ? addDays(day, MIN_GAP_DAYS) : day;
 }
 
 function listGapDays(ledger: Ledger, range: DayRange): Day[] {

@@ -93,6 +93,7 @@ function addAnswers(ledger: Ledger, input: OnboardingInput, context: ChangeConte
 				...bills,
 				id: context.createId(),
 				kind: 'expense',
+				isCombined: true,
 				currency: mainCurrency,
 				schedule,
 				includesPassedDueDays: true,

@@ -2,6 +2,7 @@
 import { getMonthOfDay, type Month } from '../calendar';
 import type { ChangeContext, Ledger, LedgerChange } from '../ledger/ledger';
 import { advanceToDay } from './advance';
+import { getLastInfluencingDay } from './not-logged';
 import { listPeriodsToClose, savePeriod } from './periods';
 import { refreshSetupFund } from './setup';
 import { computePeriodTotals } from './totals';
@@ -30,8 +31,8 @@ function refreshPeriodTotals(previous: Ledger, ledger: Ledger): Ledger {
 	const firstChangedMonth = findFirstChangedMonth(previous, ledger);
 	let next = ledger;
 	for (const period of listPeriodsToClose(ledger.head)) {
-		const isAffected =
-			firstChangedMonth !== undefined && getMonthOfDay(period.lastDay) >= firstChangedMonth;
+		const lastMonth = getMonthOfDay(getLastInfluencingDay(ledger.head, period.lastDay));
+		const isAffected = firstChangedMonth !== undefined && lastMonth >= firstChangedMonth;
 		if (isAffected || !period.totals) {
 			next = savePeriod(next, { ...period, totals: computePeriodTotals(next, period) });
 		}

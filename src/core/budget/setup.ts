@@ -64,8 +64,10 @@ export function refreshSetupFund(previous: Ledger, ledger: Ledger): Ledger {
 	if (!parts) return updateHead(next, { setupState: 'unfunded' });
 
 	const { currentDay, setupState } = next.head;
-	if (setupState === 'open' && findDayRecord(next, currentDay)?.pool === getPool(parts))
-		return next;
+	const record = findDayRecord(next, currentDay);
+	const daysLeft = countDays({ firstDay: currentDay, lastDay: budget.period.lastDay });
+	const isUpToDate = record?.pool === getPool(parts) && record.daysLeft === daysLeft;
+	if (setupState === 'open' && isUpToDate) return next;
 	const today = { firstDay: currentDay, lastDay: currentDay };
 	return freezeFunds(updateHead(next, { setupState: 'open' }), budget.period, today, () => parts);
 }

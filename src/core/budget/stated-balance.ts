@@ -49,6 +49,11 @@ export function isHistoryOnlyDay(head: Head, day: Day): boolean {
 	return day < (head.statedBalance?.day ?? head.settings.installDate) && day < head.currentDay;
 }
 
+/** Whether a balance that the user typed already includes the payments due on `day`. */
+export function isBeforeTypedBalance({ statedBalance }: Head, day: Day): boolean {
+	return statedBalance?.typedAmountMain !== undefined && day < statedBalance.day;
+}
+
 /** Whether the record was already in the pool when the user typed the latest balance. */
 export function isInStatedBalance(head: Head, record: { day: Day; createdAt: string }): boolean {
 	const { statedBalance } = head;
@@ -72,10 +77,9 @@ export function offsetStatedBalance(ledger: Ledger, poolChange: Minor): Ledger {
 export function offsetReplacedRecord<Item extends { day: Day; createdAt: string }>(
 	ledger: Ledger,
 	{ previous, next }: { previous: Item | undefined; next: Item | undefined },
-	getPoolEffect: (record: Item) => Minor,
-	isIncluded: (head: Head, record: Item) => boolean = isInStatedBalance
+	getPoolEffect: (record: Item) => Minor
 ): Ledger {
 	const getIncludedEffect = (record: Item | undefined): Minor =>
-		record && isIncluded(ledger.head, record) ? getPoolEffect(record) : 0;
+		record && isInStatedBalance(ledger.head, record) ? getPoolEffect(record) : 0;
 	return offsetStatedBalance(ledger, getIncludedEffect(next) - getIncludedEffect(previous));
 }

@@ -21,7 +21,7 @@ import { RuleError } from '../rule-error';
 import { convertHead } from './convert-head';
 import { convertMonths } from './convert-months';
 import { createConverter, type Converter, type MainCurrencyInput } from './converter';
-import { reconcilePeriodTotals, reconcileToday } from './reconcile';
+import { reconcilePeriodTotals, reconcileStatedBalance, reconcileToday } from './reconcile';
 
 /** No sum of records can overflow while the sum of all their magnitudes is a safe integer. */
 function assertSumsSafe(head: Head, months: readonly MonthRecords[]): void {
@@ -58,6 +58,7 @@ function convertRecords(
 	const convertedMonths = convertMonths(ledger, months, converter);
 	assertSumsSafe(next.head, [...convertedMonths.values()]);
 	for (const [month, records] of convertedMonths) next = updateMonth(next, month, () => records);
+	next = reconcileStatedBalance(ledger, next, converter);
 
 	// A posting that waited for a rate needs none once its currency is the main one.
 	next = applyRecurringRates(

@@ -3,17 +3,40 @@
  * These functions make the stored sums agree with the records again.
  */
 import { getCurrentPeriod, savePeriod } from '../budget/periods';
+import { offsetStatedBalance } from '../budget/stated-balance';
 import { getTodayFigures } from '../budget/today';
 import { computePeriodTotals } from '../budget/totals';
-import { getMonthOfDay } from '../calendar';
+import { getMonthOfDay, isDayInRange } from '../calendar';
 import { getById } from '../ledger/collections';
-import { updateHead, updateMonth, type Ledger } from '../ledger/ledger';
-import { checkMinor, divideRoundingDown, type Minor } from '../money';
+import { listRecords, updateHead, updateMonth, type Ledger } from '../ledger/ledger';
+import { checkMinor, divideRoundingDown, sumAmounts, type Minor } from '../money';
 import type { PeriodTotals } from '../records/budget';
+import { getStatedPoolEffect } from '../transactions/replace';
 import type { Converter } from './converter';
 
 /** In minor units of whichever of the two currencies has the larger unit. */
 const MAX_ROUNDING_DIFFERENCE = 100;
+
+/** A typed balance still stands when the entries that it includes take their own amount. */
+export function reconcileStatedBalance(
+	original: Ledger,
+	converted: Ledger,
+	converter: Converter
+): Ledger {
+	const { statedBalance } = original.head;
+	const period = getCurrentPeriod(original.head);
+	if (!statedBalance || !isDayInRange(statedBalance.day, period)) return converted;
+
+	const sumRevaluedEffects = (ledger: Ledger): Minor =>
+		sumAmounts(
+			listRecords(ledger, 'transactions', period).filter(
+				({ currency }) => currency === converter.currency
+			),
+			(transaction) => getStatedPoolEffect(ledger.head, transaction)
+		);
+	const expectedEffect = converter.convertAmount(sumRevaluedEffects(original));
+	return offsetStatedBalance(converted, sumRevaluedEffects(converted) - expectedEffect);
+}
 
 /**
  * Today's pool absorbs a rounding difference. A larger difference, from entries that take their

@@ -67,6 +67,8 @@ export const recurringItemSchema = z.object({
 	/** Ignored by weekly and fortnightly items. */
 	dayOfMonth: dayOfMonthSchema,
 	active: z.boolean(),
+	/** Onboarding's one line for all bills, until it is renamed. */
+	isCombined: z.literal(true).optional(),
 	/** The first due date that has not been posted. */
 	nextDueDay: daySchema,
 	lastPostedDay: daySchema.optional(),

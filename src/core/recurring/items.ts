@@ -15,13 +15,14 @@ import {
 	hasPassedDueDay,
 	type Schedule,
 } from './first-due-day';
-import { postDueItems, revertPostings } from './postings';
+import { markHistoryOnlyPostings, postDueItems, revertPostings } from './postings';
 import { isReservedBill, releaseReserve } from './reserves';
+import { rewindReserves } from './rewind-reserves';
 import { getDueDayFrom, type Cadence } from './schedule';
 
 export type RecurringInput = Pick<
 	RecurringItem,
-	'id' | 'kind' | 'name' | 'amount' | 'currency' | 'rateToMain' | 'categoryId'
+	'id' | 'kind' | 'name' | 'amount' | 'currency' | 'rateToMain' | 'categoryId' | 'isCombined'
 > & {
 	schedule: Schedule;
 	/** For a new item: whether due dates that have passed in the running period count. */
@@ -36,9 +37,12 @@ function getFirstEditableDay(head: Head): Day {
 
 /** Postings are editable during set-up, and lie ahead after the date has moved back. */
 function revertEditablePostings(ledger: Ledger, itemId: string): Ledger {
-	assertDayOpen(ledger.head, ledger.head.currentDay);
-	const isStored = ledger.head.recurringItems.some(({ id }) => id === itemId);
-	return isStored ? revertPostings(ledger, itemId, getFirstEditableDay(ledger.head)) : ledger;
+	const { head } = ledger;
+	assertDayOpen(head, head.currentDay);
+	const item = head.recurringItems.find(({ id }) => id === itemId);
+	return item
+		? revertPostings(rewindReserves(ledger, item), itemId, getFirstEditableDay(head))
+		: ledger;
 }
 
 function isScheduleUnchanged(item: RecurringItem, schedule: Schedule): boolean {
@@ -87,12 +91,16 @@ export function saveRecurringItem(
 ): Ledger {
 	const { id, kind, amount, currency, categoryId } = input;
 	const stored = ledger.head.recurringItems.find((item) => item.id === id);
-	const reverted = revertEditablePostings(ledger, id);
+	const { frequency } = input.schedule;
+	const reverted = rewindReserves(revertEditablePostings(ledger, id), { kind, frequency });
 	const { head } = reverted;
 	const existing = head.recurringItems.find((item) => item.id === id);
 	const keepsSchedule = stored && existing && isScheduleUnchanged(stored, input.schedule);
 	const { mainCurrency } = head.settings;
 	const hasRate = currency === mainCurrency || input.rateToMain !== undefined;
+	const otherNames = removeById(head.recurringItems, id).map((item) => item.name);
+	const name = validateName(input.name, otherNames);
+	const isRenamed = existing && existing.name !== name;
 
 	const item: RecurringItem = {
 		active: true,
@@ -103,13 +111,12 @@ export function saveRecurringItem(
 		amount,
 		currency,
 		categoryId,
-		name: validateName(
-			input.name,
-			removeById(head.recurringItems, id).map(({ name }) => name)
-		),
+		name,
+		isCombined: isRenamed ? undefined : (existing ?? input).isCombined,
 		rateToMain: hasRate ? convertEntry(input, input.rateToMain, mainCurrency).rate : undefined,
 	};
-	return storeItem(reverted, item, context);
+	const next = storeItem(reverted, item, context);
+	return !existing && head.setupState === 'complete' ? markHistoryOnlyPostings(next, id) : next;
 }
 
 /** Due dates that pass during a pause are skipped. */

@@ -1,13 +1,14 @@
 /** What the recurring items mean for the running period: 3000.00 in and 900.00 out leave 2100.00. */
 import { getCurrentPeriod, getPeriodOfDay } from '../budget/periods';
 import { buildPeriodBudget, PART_SIGNS } from '../budget/pool';
-import { addDays } from '../calendar';
+import { addDays, type Day } from '../calendar';
 import type { Ledger } from '../ledger/ledger';
 import { checkMinor, sumAmounts, type Minor } from '../money';
 import type { Period, RecurringItem } from '../records/budget';
 import type { Head } from '../records/head';
 import { getItemAmountMain } from './item-amount';
 import { getReserveShare, isReservedBill } from './reserves';
+import { getDueDayFrom, sortByDueDay } from './schedule';
 
 const RECURRING_PARTS = ['recurringIncome', 'bills', 'reserved', 'released'] as const;
 
@@ -59,12 +60,23 @@ export function getReservePlan(head: Head, item: RecurringItem): ReservePlan | u
 		: { type: 'nextPeriod', amountMain: nextShare, reservedMain };
 }
 
+/** After the date has moved back, the next due date may already have a posting. */
+function getUpcomingDueDay(item: RecurringItem, today: Day): Day {
+	const isPostedAhead = item.lastPostedDay !== undefined && item.lastPostedDay > today;
+	return isPostedAhead
+		? getDueDayFrom(item, item.nextDueDay, addDays(today, 1))
+		: item.nextDueDay;
+}
+
 /** Each group is ordered by next due date. */
 export function groupRecurringItems(
 	head: Head
 ): Record<'income' | 'bills' | 'paused', RecurringItem[]> {
-	const items = [...head.recurringItems].sort((left, right) =>
-		left.nextDueDay.localeCompare(right.nextDueDay)
+	const items = sortByDueDay(
+		head.recurringItems.map((item) => ({
+			...item,
+			nextDueDay: getUpcomingDueDay(item, head.currentDay),
+		}))
 	);
 	return {
 		income: items.filter(({ active, kind }) => active && kind === 'income'),

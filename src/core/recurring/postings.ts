@@ -1,5 +1,6 @@
 /** A posting records that a due date has passed. It replaces the amount that the pool expected. */
-import { getWritableDay, isDayClosed } from '../budget/periods';
+import { getCurrentPeriod, getWritableDay, isDayClosed } from '../budget/periods';
+import { isBeforeTypedBalance } from '../budget/stated-balance';
 import { getMonthOfDay, listMonths, type Day } from '../calendar';
 import { getById, removeById, upsertById } from '../ledger/collections';
 import {
@@ -11,9 +12,23 @@ import {
 } from '../ledger/ledger';
 import { convertMoney, type Currency, type DecimalString } from '../money';
 import type { UnratedPosting } from '../records/budget';
+import type { Head } from '../records/head';
 import type { Transaction } from '../records/month';
 import { releaseReserve } from './reserves';
 import { listUnpostedDueDays, shiftDueDay } from './schedule';
+
+export function appendPosting(ledger: Ledger, posting: Transaction): Ledger {
+	return updateMonth(ledger, getMonthOfDay(posting.day), ({ transactions }) => ({
+		transactions: [...transactions, posting],
+	}));
+}
+
+/** A starting balance includes the postings made during set-up, so they take its timestamp. */
+function getPostingTimestamp(head: Head, day: Day, context: ChangeContext): string {
+	const { setupState, statedBalance } = head;
+	const isInStartingBalance = setupState === 'open' && statedBalance && day <= statedBalance.day;
+	return isInStartingBalance ? statedBalance.createdAt : context.timestamp;
+}
 
 function insertPosting(
 	ledger: Ledger,
@@ -21,16 +36,13 @@ function insertPosting(
 	rateToMain: DecimalString,
 	context: ChangeContext
 ): Ledger {
-	const transaction: Transaction = {
+	return appendPosting(ledger, {
 		...posting,
 		note: name,
 		rateToMain,
 		amountMain: convertMoney(posting, rateToMain, ledger.head.settings.mainCurrency),
-		createdAt: context.timestamp,
-	};
-	return updateMonth(ledger, getMonthOfDay(posting.day), ({ transactions }) => ({
-		transactions: [...transactions, transaction],
-	}));
+		createdAt: getPostingTimestamp(ledger.head, posting.day, context),
+	});
 }
 
 function postDueDay(ledger: Ledger, itemId: string, day: Day, context: ChangeContext): Ledger {
@@ -64,6 +76,20 @@ export function postDueItems(ledger: Ledger, lastDay: Day, context: ChangeContex
 	for (const item of ledger.head.recurringItems) {
 		for (const day of listUnpostedDueDays(item, lastDay)) {
 			next = postDueDay(next, item.id, day, context);
+		}
+	}
+	return next;
+}
+
+/** Like any entry, a new item's postings are history only when they precede a typed balance. */
+export function markHistoryOnlyPostings(ledger: Ledger, itemId: string): Ledger {
+	const { head } = ledger;
+	let next = ledger;
+	for (const posting of listRecords(ledger, 'transactions', getCurrentPeriod(head))) {
+		if (posting.recurringId === itemId && isBeforeTypedBalance(head, posting.day)) {
+			next = updateMonth(next, getMonthOfDay(posting.day), ({ transactions }) => ({
+				transactions: upsertById(transactions, { ...posting, historyOnly: true }),
+			}));
 		}
 	}
 	return next;
@@ -112,7 +138,7 @@ function resolveUnratedPosting(
 	const next = updateHead(ledger, {
 		unratedPostings: removeById(head.unratedPostings, posting.id),
 	});
-	if (head.statedBalance?.typedAmountMain !== undefined && posting.day < head.statedBalance.day) {
+	if (isBeforeTypedBalance(head, posting.day)) {
 		return insertPosting(next, { ...posting, historyOnly: true }, rateToMain, context);
 	}
 	const day = isDayClosed(head, posting.day) ? getWritableDay(head) : posting.day;

@@ -59,3 +59,7 @@ export function listUnpostedDueDays(item: RecurringItem, lastDay: Day): Day[] {
 	}
 	return dueDays;
 }
+
+export function sortByDueDay(items: readonly RecurringItem[]): RecurringItem[] {
+	return [...items].sort((left, right) => left.nextDueDay.localeCompare(right.nextDueDay));
+}

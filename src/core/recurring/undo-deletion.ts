@@ -1,18 +1,12 @@
 /** Undoes `deleteRecurringItem` exactly: the item, its reserve and the postings that went with it. */
 import { getCurrentPeriod, savePeriod } from '../budget/periods';
-import { getMonthOfDay } from '../calendar';
 import { getById } from '../ledger/collections';
-import {
-	listRecords,
-	updateHead,
-	updateMonth,
-	type ChangeContext,
-	type Ledger,
-} from '../ledger/ledger';
+import { listRecords, updateHead, type ChangeContext, type Ledger } from '../ledger/ledger';
 import type { RecurringItem, UnratedPosting } from '../records/budget';
 import type { Transaction } from '../records/month';
 import { deleteRecurringItem } from './items';
-import { postDueItems } from './postings';
+import { appendPosting, postDueItems } from './postings';
+import { rewindReserves } from './rewind-reserves';
 
 type DeletionSnapshot = {
 	item: RecurringItem;
@@ -20,8 +14,9 @@ type DeletionSnapshot = {
 	unratedPostings: UnratedPosting[];
 };
 
-/** Returns what deleting the item would remove from `ledger`. */
-export function createDeletionSnapshot(ledger: Ledger, itemId: string): DeletionSnapshot {
+/** Returns what deleting the item would remove from `stored`. */
+export function createDeletionSnapshot(stored: Ledger, itemId: string): DeletionSnapshot {
+	const ledger = rewindReserves(stored, getById(stored.head.recurringItems, itemId));
 	const { head } = ledger;
 	const item = getById(head.recurringItems, itemId);
 	const deleted = deleteRecurringItem(ledger, itemId);
@@ -52,11 +47,7 @@ export function restoreRecurringItem(
 		recurringItems: [...head.recurringItems, item],
 		unratedPostings: [...head.unratedPostings, ...unratedPostings],
 	});
-	for (const posting of postings) {
-		next = updateMonth(next, getMonthOfDay(posting.day), ({ transactions }) => ({
-			transactions: [...transactions, posting],
-		}));
-	}
+	for (const posting of postings) next = appendPosting(next, posting);
 	if (item.reserve) {
 		const period = getCurrentPeriod(head);
 		const releasedMain = (period.releasedMain ?? 0) - item.reserve.amountMain;

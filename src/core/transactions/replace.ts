@@ -1,7 +1,7 @@
 /** The one place that adds, replaces or removes a transaction and checks what that affects. */
 import { assertDayOpen } from '../budget/periods';
 import { getSpreadShare } from '../budget/spreads';
-import { isInStatedBalance, offsetReplacedRecord } from '../budget/stated-balance';
+import { isInStatedBalance, offsetStatedBalance } from '../budget/stated-balance';
 import { getMonthOfDay } from '../calendar';
 import { removeById, upsertById } from '../ledger/collections';
 import { getMonthRecords, updateMonth, type Ledger } from '../ledger/ledger';
@@ -33,6 +33,27 @@ function isTransactionInStatedBalance(head: Head, transaction: Transaction): boo
 	return transaction.createdAt <= statedBalance.createdAt;
 }
 
+/** Returns the part of the transaction's pool effect that the latest typed balance includes. */
+export function getStatedPoolEffect(head: Head, transaction: Transaction | undefined): Minor {
+	return transaction && isTransactionInStatedBalance(head, transaction)
+		? getPoolEffect(transaction)
+		: 0;
+}
+
+/** A changed spread is not offset: it only moves the same amount between periods. */
+function getStatedPoolChange(
+	head: Head,
+	previous: Transaction | undefined,
+	next: Transaction | undefined
+): Minor {
+	const nextEffect = getStatedPoolEffect(head, next);
+	const isAmountUnchanged =
+		previous &&
+		next &&
+		getStatedPoolEffect(head, { ...previous, spread: next.spread }) === nextEffect;
+	return isAmountUnchanged ? 0 : nextEffect - getStatedPoolEffect(head, previous);
+}
+
 export function replaceTransaction(
 	ledger: Ledger,
 	previous: Transaction | undefined,
@@ -54,12 +75,7 @@ export function replaceTransaction(
 		if (transaction?.walletId)
 			assertWalletChangeValid(ledger.head, changed.head, transaction.walletId);
 	}
-	return offsetReplacedRecord(
-		changed,
-		{ previous, next },
-		getPoolEffect,
-		isTransactionInStatedBalance
-	);
+	return offsetStatedBalance(changed, getStatedPoolChange(ledger.head, previous, next));
 }
 
 /** Deleting a transaction that is already gone changes nothing. */

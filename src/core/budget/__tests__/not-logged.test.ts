@@ -44,3 +44,14 @@ test('a correction is offered until the balance is corrected', () => {
 	scenario.applyChange((ledger, context) => correctBalance(ledger, 500_00, context));
 	expect(hasUncorrectedGap(scenario.ledger)).toBe(false);
 });
+
+test('an entry that splits a gap updates the previous period’s counts', () => {
+	const scenario = new Scenario().openOn('2027-06-12').openOn('2027-06-24').openOn('2027-07-11');
+	scenario.saveEntry(5_00, { day: '2027-07-03' });
+	expect(scenario.head.periods[0]!.totals!.notLoggedDayCount).toBe(0);
+});
+
+test('a gap remains when the date moves back into its last day', () => {
+	const { ledger } = new Scenario().openOn('2027-06-21').openOn('2027-06-20');
+	expect(getNotLoggedDays(ledger, JUNE).size).toBe(18);
+});

@@ -1,4 +1,5 @@
 import { Scenario } from '../../../../test/scenario';
+import { changePayDay } from '../pay-day';
 import { correctBalance } from '../stated-balance';
 
 test('starting on 14 January with 180.00 left until the 25th gives 16.36 for 11 days', () => {
@@ -50,6 +51,19 @@ test('a typed starting balance stands also when it equals the prefilled share', 
 		new Scenario({ balance: 700_00 }, '2027-06-21').saveItem('Salary', { amount: 3300_00 })
 			.figures.pool
 	).toBe(700_00);
+});
+
+test('a typed starting balance includes a posting that set-up replaced', () => {
+	const scenario = new Scenario({ balance: 500_00 }, '2027-06-21')
+		.saveItem('Bills', { amount: 950_00 })
+		.openOn('2027-06-22');
+	scenario.saveEntry(800_00, scenario.listPostings('Bills')[0]);
+	expect(scenario.figures.balance).toBe(500_00);
+});
+
+test('correcting the pay day during set-up sets the fund afresh', () => {
+	const scenario = new Scenario({ bills: undefined });
+	expect(scenario.applyChange((ledger) => changePayDay(ledger, 11)).figures.fund).toBe(75_00);
 });
 
 describe('without income or a starting balance', () => {

@@ -46,6 +46,22 @@ describe('after a correction to 1400.00 on the 11th', () => {
 		expect(getCurrentBalance(scenario.ledger)).toBe(1400_00);
 	});
 
+	test('a new bill that was due on the 5th is history only', () => {
+		scenario.saveItem('Gym', { schedule: { frequency: 'monthly', dayOfMonth: 5 } });
+		expect(getCurrentBalance(scenario.ledger)).toBe(1400_00);
+	});
+
+	test('a new weekly bill counts from the 11th on', () => {
+		scenario.saveItem('Cleaner', { schedule: { frequency: 'weekly', dueDay: '2027-06-04' } });
+		expect(getCurrentBalance(scenario.ledger)).toBe(1400_00 - 3 * 100_00);
+	});
+
+	test('spreading an earlier entry returns the shares that later periods now bear', () => {
+		const spread = { periodCount: 5, startsNextPeriod: false };
+		scenario.saveEntry(50_00, { ...earlierExpense, spread });
+		expect(getCurrentBalance(scenario.ledger)).toBe(1440_00);
+	});
+
 	test('a history-only entry moved to today counts', () => {
 		const entry = scenario.saveEntry(30_00, { day: '2027-06-04' });
 		scenario.saveEntry(30_00, { id: entry.id, previousDay: entry.day });

@@ -14,6 +14,7 @@ import {
 	emptyWallet,
 	walletOperationsArbitrary,
 } from '../../../../test/wallet-arbitrary';
+import { correctBalance } from '../../budget/stated-balance';
 import { computePeriodTotals } from '../../budget/totals';
 import { EMPTY_MONTH, updateMonth } from '../../ledger/ledger';
 import { convertMoney, divideToRate } from '../../money';
@@ -42,6 +43,13 @@ describe("today's figure", () => {
 		scenario.saveEntry(100_00, { currency: 'USD', rateToMain: '0.7' });
 		convertScenario(scenario.openOn('2027-06-02'));
 		expect(scenario.figures).toMatchObject({ fund: 75_60, pendingChange: -24_40 });
+	});
+
+	test('a typed balance stands although it includes a revalued entry', () => {
+		const scenario = new Scenario();
+		scenario.saveEntry(100_00, { currency: 'USD', rateToMain: '0.7' });
+		scenario.applyChange((ledger, context) => correctBalance(ledger, 1000_00, context));
+		expect(convertScenario(scenario).figures.balance).toBe(1080_00);
 	});
 
 	test('the preview reads no month outside the running period', () => {

@@ -91,3 +91,8 @@ describe('groupRecurringItems', () => {
 		expect(groupRecurringItems(head)).toMatchObject({ bills: [], paused: [{ name: 'Bills' }] });
 	});
 });
+
+test('the next due date follows today after the date was years ahead', () => {
+	const { head } = new Scenario().openOn('2030-02-10').openOn('2027-06-10');
+	expect(groupRecurringItems(head).bills[0]!.nextDueDay).toBe('2027-07-01');
+});

@@ -54,3 +54,28 @@ test.each([
 	);
 	expect(scenario.figures.balance).toBe(3000_00 + 3 * 80_00);
 });
+
+describe('after the date was years ahead', () => {
+	const createRewoundScenario = () =>
+		createScenario('2028-05-15').openOn('2030-02-01').openOn('2027-09-10');
+
+	test('an edited bill keeps its shares', () => {
+		const scenario = createRewoundScenario().saveItem('Insurance', {});
+		expect(listFixedCosts(scenario, '2029-06-01')).toEqual(Array(24).fill(80_00));
+	});
+
+	test('a deleted bill returns its shares and takes no more', () => {
+		const scenario = createRewoundScenario();
+		const { id } = scenario.getItem('Insurance');
+		scenario.applyChange((ledger) => deleteRecurringItem(ledger, id));
+		expect(listFixedCosts(scenario, '2027-11-01')).toEqual([80_00, 80_00, 80_00, -240_00, 0]);
+	});
+
+	test('a new bill takes its shares', () => {
+		const scenario = createRewoundScenario().saveItem('Water', {
+			amount: 90_00,
+			schedule: { frequency: 'quarterly', dueDay: '2027-11-20' },
+		});
+		expect(listFixedCosts(scenario, '2027-12-01').slice(3)).toEqual(Array(3).fill(110_00));
+	});
+});
