@@ -22,6 +22,7 @@ export type MatchCandidate = {
 	amountMain: Minor | undefined;
 	note: string;
 	transactionId?: string;
+	recurringId?: string;
 	importKey?: string;
 };
 
@@ -31,7 +32,8 @@ function getMatchType({ recurringId, importKey }: Transaction): MatchType {
 }
 
 function createTransactionCandidate(transaction: Transaction): MatchCandidate {
-	const { id, kind, day, amount, currency, amountMain, note, importKey } = transaction;
+	const { id, kind, day, amount, currency, amountMain, note, recurringId, importKey } =
+		transaction;
 	return {
 		type: getMatchType(transaction),
 		day,
@@ -41,6 +43,7 @@ function createTransactionCandidate(transaction: Transaction): MatchCandidate {
 		amountMain,
 		note,
 		transactionId: id,
+		recurringId,
 		importKey,
 	};
 }
@@ -48,18 +51,26 @@ function createTransactionCandidate(transaction: Transaction): MatchCandidate {
 function listDueCandidates(head: Head, lastDay: Day): MatchCandidate[] {
 	const dueItems = head.recurringItems.flatMap((item) => {
 		const amountMain = getItemAmountMain(head, item);
-		return listUnpostedDueDays(item, lastDay).map((day) => ({ ...item, day, amountMain }));
+		return listUnpostedDueDays(item, lastDay).map((day) => ({
+			...item,
+			day,
+			amountMain,
+			recurringId: item.id,
+		}));
 	});
 	const unrated = head.unratedPostings.map((posting) => ({ ...posting, amountMain: undefined }));
-	return [...dueItems, ...unrated].map(({ kind, day, amount, currency, amountMain, name }) => ({
-		type: 'recurring',
-		day,
-		isOutgoing: kind === 'expense',
-		amount,
-		currency,
-		amountMain,
-		note: name,
-	}));
+	return [...dueItems, ...unrated].map(
+		({ kind, day, amount, currency, amountMain, name, recurringId }) => ({
+			type: 'recurring',
+			day,
+			isOutgoing: kind === 'expense',
+			amount,
+			currency,
+			amountMain,
+			note: name,
+			recurringId,
+		})
+	);
 }
 
 function listVaultCandidates({ vault }: Head): MatchCandidate[] {

@@ -2,7 +2,7 @@
  * Pairs a file's entries with existing records, surest rule first. A record matches at most one
  * entry: of two identical rows of 3.20 and one logged coffee, one row is new.
  */
-import { addDays, type Day } from '../calendar';
+import { addDays, getMonthOfDay } from '../calendar';
 import { scaleProgress, visitInChunks, type ProgressReporter } from '../csv/progress';
 import type { StatementEntry } from '../csv/statement';
 import type { Currency, Minor } from '../money';
@@ -30,8 +30,13 @@ const OFFSET_LIMITS: Record<MatchType, { min: number; max: number }> = {
 /** How far a row may differ from a record, in percent of the record's main-currency amount. */
 const TOLERANCES = { namedRecurringItem: 25, recurringIncome: 10, foreignCurrency: 3 };
 
-function formatKey(day: Day, isOutgoing: boolean, amount: Minor | '', currency: Currency): string {
-	return `${day} ${isOutgoing ? '-' : '+'}${amount} ${currency}`;
+function formatKey(
+	dayOrMonth: string,
+	isOutgoing: boolean,
+	amount: Minor | '',
+	currency: Currency
+): string {
+	return `${dayOrMonth} ${isOutgoing ? '-' : '+'}${amount} ${currency}`;
 }
 
 /** Stored on the transaction, so that its row is recognised even after the transaction is edited. */
@@ -67,13 +72,22 @@ function createSameAmountRule(dayOffset: number): MatchRule {
 	};
 }
 
+function containsItemName(entry: StatementEntry, candidate: MatchCandidate): boolean {
+	return normalizeText(entry.note).includes(normalizeText(candidate.note));
+}
+
 function getTolerance(entry: StatementEntry, candidate: MatchCandidate): number {
 	if (candidate.type === 'recurring') {
-		const isNamed = normalizeText(entry.note).includes(normalizeText(candidate.note));
-		if (isNamed) return TOLERANCES.namedRecurringItem;
+		if (containsItemName(entry, candidate)) return TOLERANCES.namedRecurringItem;
 		if (!candidate.isOutgoing) return TOLERANCES.recurringIncome;
 	}
 	return candidate.currency === entry.currency ? 0 : TOLERANCES.foreignCurrency;
+}
+
+function isAmountSimilar(entry: StatementEntry, candidate: MatchCandidate): boolean {
+	const { amountMain } = candidate;
+	if (amountMain === undefined) return false;
+	return 100 * Math.abs(entry.amount - amountMain) <= getTolerance(entry, candidate) * amountMain;
 }
 
 /** Pay and bills vary from month to month, and a bank converts at its own rate. */
@@ -89,14 +103,22 @@ function createSimilarAmountRule(mainCurrency: Currency): MatchRule {
 				(dayOffset) => formatKey(addDays(day, dayOffset), isOutgoing, '', mainCurrency)
 			);
 		},
-		accepts: (entry, candidate) => {
-			const { amountMain } = candidate;
-			if (amountMain === undefined) return false;
-			return (
-				100 * Math.abs(entry.amount - amountMain) <=
-				getTolerance(entry, candidate) * amountMain
-			);
-		},
+		accepts: isAmountSimilar,
+	};
+}
+
+/** An item's day is often only a default, so pay and named bills match throughout their month. */
+function createSameMonthRule(mainCurrency: Currency): MatchRule {
+	return {
+		getEntryKey: ({ day, kind, currency }) =>
+			formatKey(getMonthOfDay(day), kind === 'expense', '', currency),
+		listCandidateKeys: ({ type, day, isOutgoing }) =>
+			type === 'recurring'
+				? [formatKey(getMonthOfDay(day), isOutgoing, '', mainCurrency)]
+				: [],
+		accepts: (entry, candidate) =>
+			(!candidate.isOutgoing || containsItemName(entry, candidate)) &&
+			isAmountSimilar(entry, candidate),
 	};
 }
 
@@ -146,6 +168,7 @@ export async function matchEntries(
 		SAME_NOTE_RULE,
 		...DAY_OFFSETS.map(createSameAmountRule),
 		createSimilarAmountRule(mainCurrency),
+		createSameMonthRule(mainCurrency),
 	];
 	for (const [index, rule] of rules.entries()) {
 		await applyRule(

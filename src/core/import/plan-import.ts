@@ -7,10 +7,16 @@ import type { SkippedRow, Statement, StatementEntry } from '../csv/statement';
 import { getEntryDayRange } from '../input/dates';
 import type { Ledger } from '../ledger/ledger';
 import type { Head } from '../records/head';
+import { findBillParts, type CombinedBill } from './combined-bill';
 import { listMatchCandidates, type MatchCandidate } from './match-candidates';
 import { matchEntries } from './match-entries';
 
-export type ImportRow = { entry: StatementEntry; match: MatchCandidate | undefined };
+export type ImportRow = {
+	entry: StatementEntry;
+	match?: MatchCandidate | CombinedBill;
+	/** The combined bill that may already cover this counted row. */
+	possibleBill?: CombinedBill;
+};
 
 export const ROW_GROUPS = ['counted', 'historyOnly', 'matched'] as const;
 
@@ -56,13 +62,25 @@ export async function planImport(
 		entries,
 		candidates,
 		head.settings.mainCurrency,
-		scaleProgress(reportProgress, 0.1, 0.9)
+		scaleProgress(reportProgress, 0.1, 0.8)
 	);
+	const matchedCandidates = new Set(matches.values());
+	const billParts = await findBillParts(
+		head,
+		{
+			entries: entries.filter((entry) => !matches.has(entry)),
+			candidates: candidates.filter((candidate) => !matchedCandidates.has(candidate)),
+		},
+		scaleProgress(reportProgress, 0.8, 0.9)
+	);
+
 	const groups: GroupedRows = { counted: [], historyOnly: [], matched: [] };
 	await visitInChunks(entries, scaleProgress(reportProgress, 0.9, 1), (entry) => {
-		const match = matches.get(entry);
-		const unmatchedGroup = isEntryHistoryOnly(head, entry) ? 'historyOnly' : 'counted';
-		groups[match ? 'matched' : unmatchedGroup].push({ entry, match });
+		const billPart = billParts.get(entry);
+		const match = billPart?.isProbable ? billPart.bill : matches.get(entry);
+		if (match) groups.matched.push({ entry, match });
+		else if (isEntryHistoryOnly(head, entry)) groups.historyOnly.push({ entry });
+		else groups.counted.push({ entry, possibleBill: billPart?.bill });
 	});
 	return { groups, skippedRows: statement.skippedRows.concat(outOfRangeRows) };
 }

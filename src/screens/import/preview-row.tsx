@@ -5,7 +5,6 @@ import { memo, type ReactElement } from 'react';
 import { Icon } from '@/components/ui/icon';
 import { Row, type RowProps } from '@/components/ui/row';
 import { truncateText } from '@/core/csv/text-cell';
-import type { MatchCandidate } from '@/core/import/match-candidates';
 import type { ImportRow } from '@/core/import/plan-import';
 import { useI18n, type Localizer } from '@/i18n/use-i18n';
 
@@ -33,7 +32,12 @@ export function CheckboxRow({ isChecked, onChange, ...rowProps }: CheckboxRowPro
 	);
 }
 
-function describeMatch(match: MatchCandidate, { t, formatDay, formatMoney }: Localizer): string {
+function describeMatch(
+	{ match, possibleBill }: ImportRow,
+	{ t, formatDay, formatMoney }: Localizer
+): string | undefined {
+	if (!match)
+		return possibleBill && t('import.preview.possibleBillPart', { name: possibleBill.note });
 	return t(`import.matches.${match.type}`, {
 		name: match.note,
 		date: formatDay(match.day, 'short'),
@@ -50,10 +54,8 @@ export const PreviewRow = memo(function PreviewRow({
 	const { t, formatDay, formatMoney } = localizer;
 	const { day, kind, amount, currency, note, categoryName } = row.entry;
 	const isIncoming = kind !== 'expense';
-	const details = [
-		formatDay(day, 'medium'),
-		row.match ? describeMatch(row.match, localizer) : note && categoryName,
-	];
+	const matchText = describeMatch(row, localizer);
+	const details = [formatDay(day, 'medium'), matchText ?? (note && categoryName)];
 	return (
 		<CheckboxRow
 			variant="amount"
@@ -61,7 +63,7 @@ export const PreviewRow = memo(function PreviewRow({
 			title={
 				truncateText(note, MAX_TITLE_LENGTH) || categoryName || t(`common.kinds.${kind}`)
 			}
-			subtitle={details.filter(Boolean).join(row.match ? '\n' : ' · ')}
+			subtitle={details.filter(Boolean).join(matchText ? '\n' : ' · ')}
 			value={formatMoney(amount, currency, { signed: isIncoming })}
 			valueTone={isIncoming ? 'accent' : 'ink'}
 			isChecked={isSelected}

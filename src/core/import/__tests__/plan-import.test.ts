@@ -78,6 +78,7 @@ describe('matching recurring items', () => {
 		['a posted bill', '2027-06-03,-900.00,Landlord', 'recurring'],
 		['next month’s pay, which came early', '2027-06-29,3000.00,ACME', 'recurring'],
 		['pay that varies a little', '2027-06-01,3042.17,ACME', 'recurring'],
+		['pay far from the item’s day', '2027-06-20,3000.00,ACME', 'recurring'],
 		['a bill that is still due', '2027-06-10,-80.00,Direct debit', 'recurring'],
 		['a varying bill that the row names', '2027-06-10,-91.40,CITY POWER 0627', 'recurring'],
 		['a purchase of about a bill’s size', '2027-06-10,-81.00,Market', 'counted'],
@@ -87,6 +88,42 @@ describe('matching recurring items', () => {
 			schedule: { frequency: 'monthly', dayOfMonth: 12 },
 		});
 		expect(await classifyLines(scenario, line)).toEqual([expected]);
+	});
+});
+
+describe('matching the combined bill of 900.00', () => {
+	it.each([
+		['rows with a bill’s words', ['-700,Miete Juni', '-45,Internet'], ['billPart', 'billPart']],
+		['a large row and the exact rest', ['-820,J Smith', '-80,EON'], ['billPart', 'billPart']],
+		[
+			'everyday spending',
+			['-700,Rent', '-95,Market', '-3.20,Cafe'],
+			['billPart', 'counted', 'counted'],
+		],
+		['a large row beyond the total', ['-850,Rent', '-880,Sofa'], ['billPart', 'counted']],
+		[
+			'rows beside a match for the whole',
+			['-900,J Smith', '-300,Sofa'],
+			['recurring', 'counted'],
+		],
+	])('classifies %s', async (_description, rows, expected) => {
+		const lines = rows.map((row) => `2027-06-04,${row}`);
+		expect(await classifyLines(openOnJune10(), ...lines)).toEqual(expected);
+	});
+
+	it('gives each period its own bill', async () => {
+		const lines = ['2027-06-28,-850,Rent', '2027-07-28,-850,Rent'];
+		expect(await classifyLines(openOnJune10(), ...lines)).toEqual(['billPart', 'billPart']);
+	});
+
+	it('marks the selected rows that it may also cover', async () => {
+		const file = createBankFile(
+			'2027-06-02,-700,Rent',
+			'2027-06-08,-110,EON',
+			'2027-06-08,-3.20,Cafe'
+		);
+		const { groups } = await planCsv(openOnJune10(), file);
+		expect(groups.counted.map((row) => row.possibleBill?.note)).toEqual(['Bills', undefined]);
 	});
 });
 
