@@ -4,6 +4,7 @@ import { getFieldRate, type SuggestedRate } from '@/components/forms/rate-field'
 import { getWritableDay } from '@/core/budget/periods';
 import { parseAmount } from '@/core/input/amount';
 import type { LedgerChange } from '@/core/ledger/ledger';
+import type { Minor } from '@/core/money';
 import type { Head } from '@/core/records/head';
 import type { Wallet } from '@/core/records/holdings';
 import type { WalletMovement } from '@/core/records/month';
@@ -64,11 +65,19 @@ export function useMovementForm({
 	const day = stored?.day ?? getWritableDay(head);
 	const fixedFields = useMemo(() => ({ id, day, walletId, type }), [id, day, walletId, type]);
 
+	const { balance } = getWalletBalance(head, walletId);
 	const isForeign = currency !== mainCurrency;
 	const hasSentField = isForeign && type === 'transferIn';
-	const hasRateField =
-		isForeign && type === 'extra' && !stored && getWalletBalance(head, walletId).balance === 0;
+	const hasRateField = isForeign && type === 'extra' && !stored && balance === 0;
 	const marketRate = useMarketRate(currency, mainCurrency);
+
+	// An amount that the form fills in itself is exempt from the limit on typed amounts.
+	const prefilledAmount = stored?.amount ?? (type === 'transferOut' ? balance : 0);
+	function readPrefilledAmount(text: string): Minor | undefined {
+		const isPrefilled =
+			prefilledAmount > 0 && text === formatAmountInput(prefilledAmount, currency);
+		return isPrefilled ? prefilledAmount : undefined;
+	}
 
 	function saveMovement(input: WalletMovementInput): Promise<void> {
 		const amount = formatMoney(input.amount, currency);
@@ -101,11 +110,11 @@ export function useMovementForm({
 			affectsBudget: stored?.affectsBudget ?? false,
 			note: stored?.note ?? '',
 		},
-		parseValues: ({ affectsBudget, note }, reader) => ({
+		parseValues: ({ amount, affectsBudget, note }, reader) => ({
 			...fixedFields,
 			affectsBudget,
 			note,
-			amount: reader.readAmount('amount', currency),
+			amount: readPrefilledAmount(amount) ?? reader.readAmount('amount', currency),
 			sentMain: hasSentField ? reader.readAmount('sentMain', mainCurrency) : undefined,
 			rateToMain: hasRateField ? reader.readRate('rate', marketRate?.rate) : undefined,
 		}),
@@ -114,14 +123,15 @@ export function useMovementForm({
 
 	const { values } = form;
 	const rateToMain = getFieldRate(values.rate, marketRate);
+	const typed = parseAmount(values.amount, { currency, groupingMark });
+	const amount = typed.ok ? typed.value : readPrefilledAmount(values.amount);
 	const change = useMemo((): LedgerChange | undefined => {
-		const amount = parseAmount(values.amount, { currency, groupingMark });
 		const sent = parseAmount(values.sentMain, { currency: mainCurrency, groupingMark });
-		if (!amount.ok) return undefined;
+		if (amount === undefined) return undefined;
 		const sentMain = sent.ok ? sent.value : undefined;
-		const input = { ...fixedFields, ...values, amount: amount.value, sentMain, rateToMain };
+		const input = { ...fixedFields, ...values, amount, sentMain, rateToMain };
 		return (ledger, context) => saveWalletMovement(ledger, input, context);
-	}, [fixedFields, values, rateToMain, currency, mainCurrency, groupingMark]);
+	}, [fixedFields, values, amount, rateToMain, mainCurrency, groupingMark]);
 	const preview = useChangePreview(change);
 
 	return {
