@@ -1,13 +1,15 @@
 /** The two ways out of a damaged month file: take the month from a backup, or give it up. */
-import type { Month } from '../calendar';
+import { getDayInMonth, type Month } from '../calendar';
 import {
 	EMPTY_MONTH,
 	getMonthRecords,
 	listStoredMonths,
 	requireMonths,
 	updateMonth,
+	type ChangeContext,
 	type Ledger,
 } from '../ledger/ledger';
+import type { Head } from '../records/head';
 import type { MonthRecords } from '../records/month';
 
 /** No backup holds the current version of a damaged month. */
@@ -31,8 +33,37 @@ function replaceDamagedMonths(ledger: Ledger, getRecords: (month: Month) => Mont
 	);
 }
 
-export function discardDamagedMonths(ledger: Ledger): Ledger {
-	return replaceDamagedMonths(ledger, () => EMPTY_MONTH);
+/** Rebuilds what later months depend on from the head: spread entries and wallets' net changes. */
+function rebuildFromSummary(head: Head, month: Month, context: ChangeContext): MonthRecords {
+	const { spreads = [], wallets = {} } = head.monthSummaries[month] ?? {};
+	const commonFields = { createdAt: context.timestamp, note: '' };
+	return {
+		...EMPTY_MONTH,
+		transactions: spreads.map((entry) => ({
+			...entry,
+			...commonFields,
+			id: context.createId(),
+			amount: entry.amountMain,
+			currency: head.settings.mainCurrency,
+			rateToMain: '1',
+		})),
+		walletMovements: Object.entries(wallets)
+			.filter(([, { balance }]) => balance !== 0)
+			.map(([walletId, { balance, costMain }]) => ({
+				...commonFields,
+				id: context.createId(),
+				day: getDayInMonth(month, 1),
+				walletId,
+				type: balance > 0 ? 'transferIn' : 'transferOut',
+				amount: Math.abs(balance),
+				costMain: Math.max(Math.sign(balance) * costMain, 0),
+				affectsBudget: false,
+			})),
+	};
+}
+
+export function discardDamagedMonths(ledger: Ledger, context: ChangeContext): Ledger {
+	return replaceDamagedMonths(ledger, (month) => rebuildFromSummary(ledger.head, month, context));
 }
 
 /**

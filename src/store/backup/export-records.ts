@@ -2,6 +2,7 @@ import { writeTransactionsCsv } from '@/core/csv/write-transactions';
 import { listStoredMonths } from '@/core/ledger/ledger';
 import { getAllowances } from '@/core/premium';
 import type { MonthRecords } from '@/core/records/month';
+import { isTransactionVisible } from '@/core/transactions/order';
 import type { LedgerReader } from '@/db/ledger-reader';
 import { getCategoryName } from '@/i18n/labels';
 import type { DocumentFormat } from '@/services/documents/document-service';
@@ -14,7 +15,9 @@ async function createCsv(app: AppCore, { head, readMonth }: LedgerReader): Promi
 	const months: MonthRecords[] = [];
 	for (const month of listStoredMonths(head)) months.push(await readMonth(month));
 	return writeTransactionsCsv(
-		months.flatMap((records) => records.transactions),
+		months
+			.flatMap((records) => records.transactions)
+			.filter((transaction) => isTransactionVisible(transaction, head.currentDay)),
 		{ head, decimalMark, getCategoryName: (category) => getCategoryName(category, t) }
 	);
 }
