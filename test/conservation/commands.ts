@@ -136,7 +136,7 @@ export const EVERYDAY_COMMANDS = [
 			advanceBoth(scenario, model, shiftDay(scenario.today, dayCount))
 	),
 	defineCommand(
-		'stayAway',
+		'advanceWithAbsence',
 		{ dayCount: fc.integer({ min: 15, max: 100 }) },
 		(scenario, model, { dayCount }) =>
 			advanceBoth(scenario, model, shiftDay(scenario.today, dayCount))

@@ -54,7 +54,7 @@ export function createLedgerStore(
 	const database = createLedgerDatabase({ files: services.files, getNow: services.clock.getNow });
 	const mutex = new Mutex();
 
-	function serialize<Args extends unknown[], Result>(
+	function wrapWithMutex<Args extends unknown[], Result>(
 		operation: (...args: Args) => Promise<Result>
 	): (...args: Args) => Promise<Result> {
 		return (...args) => mutex.runExclusive(() => operation(...args));
@@ -130,26 +130,28 @@ export function createLedgerStore(
 	return {
 		...store,
 		database,
-		openLedger: serialize(openLedger),
-		applyChange: serialize(applyChange),
-		readLedger: serialize(readLedger),
-		replaceLedger: serialize(replaceLedger),
-		removeExpiredFiles: serialize(database.removeExpiredFiles),
-		setUpLedger: serialize(async (input) => {
+		openLedger: wrapWithMutex(openLedger),
+		applyChange: wrapWithMutex(applyChange),
+		readLedger: wrapWithMutex(readLedger),
+		replaceLedger: wrapWithMutex(replaceLedger),
+		removeExpiredFiles: wrapWithMutex(database.removeExpiredFiles),
+		setUpLedger: wrapWithMutex(async (input) => {
 			const ledger = createLedger(input, createChangeContext(services));
 			await database.commit(undefined, ledger);
 			await publishLedger(ledger);
 		}),
-		catchUp: serialize(async () => {
+		catchUp: wrapWithMutex(async () => {
 			if (store.getState().status === 'ready')
 				await advanceLedger(createChangeContext(services));
 		}),
-		restoreSafetyCopy: serialize(async () => publishLedger(await database.restoreSafetyCopy())),
-		acknowledgeRollback: serialize(async () => {
+		restoreSafetyCopy: wrapWithMutex(async () =>
+			publishLedger(await database.restoreSafetyCopy())
+		),
+		acknowledgeRollback: wrapWithMutex(async () => {
 			await database.acknowledgeRollback();
 			store.setState({ rolledBackTo: undefined });
 		}),
-		eraseLedger: serialize(async () => {
+		eraseLedger: wrapWithMutex(async () => {
 			await database.eraseAll();
 			store.setState({ ...NO_LEDGER, status: 'empty' });
 		}),

@@ -71,7 +71,7 @@ export function createNotificationStore(app: AppCore): NotificationStore {
 		if (isEnabled) await requestPermission();
 	}
 
-	async function start(): Promise<void> {
+	async function startUpdates(): Promise<void> {
 		await overBudgetAlerts.hydrate();
 		app.ledger.subscribe(({ status, ledger }, previous) => {
 			if (status !== previous.status || ledger?.head !== previous.ledger?.head) {
@@ -86,5 +86,11 @@ export function createNotificationStore(app: AppCore): NotificationStore {
 		await updateChannelNames();
 	}
 
-	return { ...store, start, refresh: syncTask.runNow, requestPermission, setKindEnabled };
+	return {
+		...store,
+		start: startUpdates,
+		refresh: syncTask.runNow,
+		requestPermission,
+		setKindEnabled,
+	};
 }

@@ -26,7 +26,7 @@ export function createPortfolioStore(app: AppCore): PortfolioStore {
 		await ledger.applyChange((current) => recordSnapshots(current, rates.getState().table));
 	}
 
-	async function refresh(): Promise<void> {
+	async function refreshPortfolio(): Promise<void> {
 		refreshedPortfolio = getPortfolio();
 		await prices.refreshPrices();
 		// After the prices, because a quote may bring a new currency.
@@ -36,10 +36,10 @@ export function createPortfolioStore(app: AppCore): PortfolioStore {
 
 	// Any change may move a holding's value, but only a change to the portfolio may cause a request.
 	const updateTask = createDeferredTask(app.services.lifecycle, UPDATE_DELAY_MS, () =>
-		getPortfolio() === refreshedPortfolio ? saveSnapshots() : refresh()
+		getPortfolio() === refreshedPortfolio ? saveSnapshots() : refreshPortfolio()
 	);
 
-	async function start(): Promise<void> {
+	async function startUpdates(): Promise<void> {
 		await prices.hydrate();
 		subscribeToChanges(ledger, updateTask.scheduleRun);
 		rates.subscribe(updateTask.scheduleRun);
@@ -50,5 +50,5 @@ export function createPortfolioStore(app: AppCore): PortfolioStore {
 		});
 	}
 
-	return { prices, start, refresh };
+	return { prices, start: startUpdates, refresh: refreshPortfolio };
 }
