@@ -1,6 +1,7 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useEffect, useState, type ReactElement } from 'react';
 
+import { Confirmation } from '@/components/ui/confirmation';
 import { ErrorText } from '@/components/ui/error-text';
 import { Row } from '@/components/ui/row';
 import { useApp } from '@/hooks/use-app';
@@ -17,6 +18,7 @@ export function SafetyCopyRow(): ReactElement | null {
 	const formatDateTime = useDateTimeFormatter();
 	const { runAction, errorMessage } = useBackupAction(t('backup.restore.failed'));
 	const [safetyCopy, setSafetyCopy] = useState<{ createdAt: string }>();
+	const [isConfirming, setIsConfirming] = useState(false);
 
 	useEffect(() => {
 		const loadSafetyCopy = (): void => void ledger.database.getSafetyCopy().then(setSafetyCopy);
@@ -26,6 +28,7 @@ export function SafetyCopyRow(): ReactElement | null {
 
 	async function restoreSafetyCopy(): Promise<void> {
 		await backup.restoreSafetyCopy();
+		setIsConfirming(false);
 		toasts.showToast({
 			message: t('backup.restore.safetyCopyRestored'),
 			onUndo: backup.restoreSafetyCopy,
@@ -33,17 +36,26 @@ export function SafetyCopyRow(): ReactElement | null {
 	}
 
 	if (!safetyCopy) return null;
+	const time = formatDateTime(safetyCopy.createdAt);
 	return (
 		<>
 			<Row
 				icon={Undo2}
 				title={t('backup.restore.safetyCopy')}
-				subtitle={t('backup.restore.safetyCopyDetail', {
-					time: formatDateTime(safetyCopy.createdAt),
-				})}
+				subtitle={t('backup.restore.safetyCopyDetail', { time })}
 				testID="restore-safety-copy"
-				onPress={() => runAction(restoreSafetyCopy)}
+				onPress={() => setIsConfirming(true)}
 			/>
+			{isConfirming && (
+				<Confirmation
+					message={t('backup.restore.safetyCopyQuestion', { time })}
+					confirm={{
+						label: t('backup.restore.safetyCopyConfirm'),
+						onPress: () => runAction(restoreSafetyCopy),
+					}}
+					cancel={{ label: t('common.cancel'), onPress: () => setIsConfirming(false) }}
+				/>
+			)}
 			<ErrorText message={errorMessage} className="px-5 py-3" />
 		</>
 	);

@@ -19,6 +19,7 @@ import { useAllowances } from '@/hooks/use-allowances';
 import { useHead, useLedgerQuery } from '@/hooks/use-ledger';
 import { useI18n } from '@/i18n/use-i18n';
 
+import { PostedSection } from './posted-section';
 import { RecurringRow } from './recurring-row';
 
 function openNewItem(kind: RecurringItem['kind']): void {
@@ -107,6 +108,7 @@ export function RecurringScreen(): ReactElement {
 					)}
 				</>
 			)}
+			<PostedSection head={head} />
 		</Screen>
 	);
 }

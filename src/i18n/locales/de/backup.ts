@@ -84,6 +84,9 @@ export const backupMessages: Translation<typeof english> = {
 		deleteGroupQuestion_other:
 			'{{count}} Kopien aus {{provider}} löschen? Das lässt sich nicht rückgängig machen.',
 		listTitle: 'Deine Backups',
+		safetyCopyQuestion:
+			'Alles, was du nach der Sicherheitskopie ({{time}}) hinzugefügt oder geändert hast, verschwindet aus der App. Deine jetzigen Daten werden zur neuen Sicherheitskopie.',
+		safetyCopyConfirm: 'Zurückgehen',
 	},
 	size: {
 		kilobytes: '{{value}} kB',

@@ -61,4 +61,7 @@ export const recurringMessages: Translation<typeof english> = {
 	saved: '„{{name}}“ gespeichert',
 	deleted: '„{{name}}“ gelöscht',
 	totalIncomplete: 'Ohne Posten, denen der Kurs fehlt',
+	posted: 'Diesen Monat schon gebucht',
+	postedHint:
+		'Diese Einträge zählen weiter, wenn du ihren Posten änderst oder löschst. Öffne einen, um auch ihn zu ändern oder zu löschen.',
 };

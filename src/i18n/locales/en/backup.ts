@@ -76,6 +76,9 @@ export const backupMessages = {
 		deleteGroupQuestion_other:
 			'Delete {{count}} copies from {{provider}}? This can’t be undone.',
 		listTitle: 'Your backups',
+		safetyCopyQuestion:
+			'Everything you added or changed after the safety copy ({{time}}) will leave the app. Your current data becomes the new safety copy.',
+		safetyCopyConfirm: 'Go back',
 	},
 	size: {
 		kilobytes: '{{value}} kB',

@@ -55,4 +55,7 @@ export const recurringMessages = {
 	saved: 'Saved “{{name}}”',
 	deleted: 'Deleted “{{name}}”',
 	totalIncomplete: 'Leaves out what still needs a rate',
+	posted: 'Already due this month',
+	postedHint:
+		'These entries still count after you change or delete their item. Open one to change or delete it too.',
 } as const;

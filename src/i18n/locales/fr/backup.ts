@@ -82,6 +82,9 @@ export const backupMessages: Translation<typeof english> = {
 		deleteGroupQuestion_other:
 			'Supprimer {{count}} copies sur {{provider}} ? C’est irréversible.',
 		listTitle: 'Vos sauvegardes',
+		safetyCopyQuestion:
+			'Tout ce que vous avez ajouté ou modifié après la copie de sécurité ({{time}}) disparaîtra de l’app. Vos données actuelles deviendront la nouvelle copie de sécurité.',
+		safetyCopyConfirm: 'Revenir en arrière',
 	},
 	size: {
 		kilobytes: '{{value}} ko',

@@ -61,4 +61,7 @@ export const recurringMessages: Translation<typeof english> = {
 	saved: 'Élément « {{name}} » enregistré',
 	deleted: 'Élément « {{name}} » supprimé',
 	totalIncomplete: 'Hors éléments en attente d’un taux',
+	posted: 'Déjà échus ce mois-ci',
+	postedHint:
+		'Ces opérations comptent toujours si vous modifiez ou supprimez leur élément. Ouvrez-en une pour la modifier ou la supprimer aussi.',
 };

@@ -79,6 +79,9 @@ export const backupMessages: Translation<typeof english> = {
 		deleteGroupQuestion_other:
 			'Eliminare {{count}} copie da {{provider}}? Non si può annullare.',
 		listTitle: 'I tuoi backup',
+		safetyCopyQuestion:
+			'Tutto ciò che hai aggiunto o modificato dopo la copia di sicurezza ({{time}}) sparirà dall’app. I dati attuali diventano la nuova copia di sicurezza.',
+		safetyCopyConfirm: 'Torna indietro',
 	},
 	size: {
 		kilobytes: '{{value}} kB',

@@ -59,4 +59,7 @@ export const recurringMessages: Translation<typeof english> = {
 	saved: 'Voce “{{name}}” salvata',
 	deleted: 'Voce “{{name}}” eliminata',
 	totalIncomplete: 'Escluse le voci senza cambio',
+	posted: 'Già scadute questo mese',
+	postedHint:
+		'Queste voci contano anche se modifichi o elimini la ricorrenza. Aprine una per modificarla o eliminarla.',
 };

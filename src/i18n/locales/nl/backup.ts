@@ -84,6 +84,9 @@ export const backupMessages: Translation<typeof english> = {
 		deleteGroupQuestion_other:
 			'{{count}} kopieën uit {{provider}} verwijderen? Dit kun je niet ongedaan maken.',
 		listTitle: 'Je back-ups',
+		safetyCopyQuestion:
+			'Alles wat je na de veiligheidskopie ({{time}}) hebt toegevoegd of gewijzigd, verdwijnt uit de app. Je huidige gegevens worden de nieuwe veiligheidskopie.',
+		safetyCopyConfirm: 'Teruggaan',
 	},
 	size: {
 		kilobytes: '{{value}} kB',

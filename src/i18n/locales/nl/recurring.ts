@@ -60,4 +60,7 @@ export const recurringMessages: Translation<typeof english> = {
 	saved: '‘{{name}}’ opgeslagen',
 	deleted: '‘{{name}}’ verwijderd',
 	totalIncomplete: 'Exclusief posten zonder koers',
+	posted: 'Deze maand al geboekt',
+	postedHint:
+		'Deze boekingen blijven meetellen als je de post wijzigt of verwijdert. Open er een om die ook te wijzigen of te verwijderen.',
 };

@@ -81,6 +81,9 @@ export const backupMessages: Translation<typeof english> = {
 		deleteGroupQuestion_other:
 			'Excluir {{count}} cópias do {{provider}}? Não dá para desfazer.',
 		listTitle: 'Seus backups',
+		safetyCopyQuestion:
+			'Tudo o que você adicionou ou alterou depois da cópia de segurança ({{time}}) sai do app. Seus dados atuais viram a nova cópia de segurança.',
+		safetyCopyConfirm: 'Voltar',
 	},
 	size: {
 		kilobytes: '{{value}} kB',

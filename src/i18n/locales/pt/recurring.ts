@@ -60,4 +60,7 @@ export const recurringMessages: Translation<typeof english> = {
 	saved: 'Item “{{name}}” salvo',
 	deleted: 'Item “{{name}}” excluído',
 	totalIncomplete: 'Sem o que ainda aguarda câmbio',
+	posted: 'Já vencidos neste mês',
+	postedHint:
+		'Estes lançamentos continuam contando se você alterar ou excluir o item. Abra um deles para alterá-lo ou excluí-lo também.',
 };
