@@ -88,3 +88,9 @@ test.describe('in the middle of a period', () => {
 		await expectFigure(page, '€16.36');
 	});
 });
+
+test('a double tap on Continue does not skip the next step', async ({ page }) => {
+	await startOnboarding(page, '3000');
+	await page.getByTestId('setup-next').dblclick({ delay: 30 });
+	await expect(page.getByTestId('setup-bills')).toBeVisible();
+});

@@ -32,7 +32,7 @@ export type SampleOptions = {
 };
 
 export const SAMPLE_PRESETS = {
-	fewMonths: { seed: 7, monthCount: 5, assetCount: 3 },
+	fewMonths: { seed: 29, monthCount: 5, assetCount: 3 },
 	tenYears: { seed: 7, monthCount: 120, expenseCount: 15_000, assetCount: 20 },
 } satisfies Record<string, SampleOptions>;
 

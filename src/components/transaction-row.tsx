@@ -52,6 +52,7 @@ const RowContent = memo(function RowContent({
 		<Row
 			variant="amount"
 			testID="transaction-row"
+			maxTitleLines={2}
 			leading={<IconDisc icon={icon} />}
 			title={note || categoryName || t(`common.kinds.${kind}`)}
 			subtitle={details.filter(Boolean).join(' · ')}

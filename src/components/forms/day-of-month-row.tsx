@@ -1,9 +1,10 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useI18n } from '@/i18n/use-i18n';
 
+import { Pressable } from '../ui/pressable';
 import { Text } from '../ui/text';
 import { ExpandableRow } from './expandable-row';
 import type { FieldProps } from './field';

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 
 import { Icon } from './icon';
+import { Pressable } from './pressable';
 import { Text } from './text';
 
 const VARIANTS = {
@@ -52,7 +52,7 @@ export function IconButton({
 	label,
 	icon,
 	...props
-}: PressProps & { icon: LucideIcon }): ReactElement {
+}: PressProps & { icon: LucideIcon; isRepeatable?: boolean }): ReactElement {
 	return (
 		<Pressable
 			{...props}

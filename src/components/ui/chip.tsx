@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
+import type { PressableProps } from 'react-native';
 
 import { Icon } from './icon';
+import { Pressable } from './pressable';
 import { Text } from './text';
 
 type ChipProps = Pick<PressableProps, 'aria-label' | 'aria-expanded' | 'testID' | 'onPress'> & {
@@ -20,7 +21,7 @@ export function Chip({ label, icon, trailingIcon, selected, ...props }: ChipProp
 			{...props}
 			role={selected === undefined ? 'button' : 'radio'}
 			aria-checked={selected}
-			className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full px-3.5 py-1 active:opacity-70 ${selected ? 'bg-accent' : 'bg-chip'}`}
+			className={`min-h-11 min-w-11 max-w-64 flex-row items-center justify-center gap-1.5 rounded-full px-3.5 py-1 active:opacity-70 ${selected ? 'bg-accent' : 'bg-chip'}`}
 		>
 			{icon && <Icon icon={icon} tone={tone} size={16} />}
 			<Text variant={selected ? 'noteStrong' : 'note'} tone={tone} className="shrink">

@@ -1,10 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Action } from './empty-state';
 import { Icon } from './icon';
+import { Pressable } from './pressable';
 import { Text } from './text';
 
 type NoticeProps = { icon: LucideIcon; message: string; action: Action; testID?: string };

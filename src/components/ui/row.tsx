@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View, type PressableProps } from 'react-native';
+import { View, type PressableProps } from 'react-native';
 
 import { getTextColumnStyle } from '@/theme/text-column';
 
 import { Icon } from './icon';
+import { Pressable } from './pressable';
 import { Text, type TextTone } from './text';
 
 export type RowProps = Pick<
@@ -13,6 +14,8 @@ export type RowProps = Pick<
 	'role' | 'aria-label' | 'aria-checked' | 'aria-expanded' | 'testID' | 'disabled'
 > & {
 	title: string;
+	/** Truncates a long title. Only for text that a press reveals in full. */
+	maxTitleLines?: number;
 	subtitle?: string;
 	value?: string;
 	/** A second line under the value. */
@@ -40,6 +43,7 @@ const ROW_CLASSES = 'min-h-13 flex-row items-center gap-3 border-b border-rule p
 /** A full-width ruled row. The value wraps under the title when both do not fit one line. */
 export function Row({
 	title,
+	maxTitleLines,
 	subtitle,
 	value,
 	valueDetail,
@@ -57,7 +61,7 @@ export function Row({
 			{leading ?? (icon && <Icon icon={icon} tone={tone} />)}
 			<View className="flex-1 flex-row flex-wrap items-center gap-x-3">
 				<View style={getTextColumnStyle(`${title} ${subtitle ?? ''}`)}>
-					<Text variant={styles.title} tone={tone}>
+					<Text variant={styles.title} tone={tone} numberOfLines={maxTitleLines}>
 						{title}
 					</Text>
 					{subtitle ? (

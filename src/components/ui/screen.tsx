@@ -49,6 +49,7 @@ export function Screen({
 						role="heading"
 						aria-level={1}
 						isInHeader
+						numberOfLines={2}
 						className="flex-1"
 					>
 						{title}

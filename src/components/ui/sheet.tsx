@@ -1,6 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useI18n } from '@/i18n/use-i18n';
@@ -8,6 +8,7 @@ import { useI18n } from '@/i18n/use-i18n';
 import { closeScreen } from './close-screen';
 import { Confirmation } from './confirmation';
 import { KeyboardLayout } from './keyboard-layout';
+import { Pressable } from './pressable';
 import { SheetOpeningContext } from './sheet-context';
 import { Text } from './text';
 import { useDialogFocus } from './use-dialog-focus';

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { Keyboard, Pressable, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { Field, type FieldProps } from '@/components/forms/field';
 import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
 import { CATEGORY_ICONS, type CategoryIconName } from '@/constants/category-icons';
 import { useI18n } from '@/i18n/use-i18n';
 

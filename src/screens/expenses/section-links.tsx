@@ -3,9 +3,10 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Tags from 'lucide-react-native/icons/tags';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useI18n } from '@/i18n/use-i18n';
 

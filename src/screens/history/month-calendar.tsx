@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Band } from '@/components/ui/band';
 import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import type { DayResult } from '@/core/budget/totals';

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text, type TextTone } from '@/components/ui/text';
 import type { HistoryMonth, MonthTotals } from '@/core/history/history-months';

@@ -24,6 +24,7 @@ export function MonthSwitcher({ month, onPrevious, onNext }: MonthSwitcherProps)
 	return (
 		<View className="flex-row items-center justify-center gap-2 border-b border-rule px-2.5 pb-2">
 			<IconButton
+				isRepeatable
 				icon={ChevronLeft}
 				label={t('history.previousMonth')}
 				disabled={!onPrevious}
@@ -49,6 +50,7 @@ export function MonthSwitcher({ month, onPrevious, onNext }: MonthSwitcherProps)
 				</Text>
 			</View>
 			<IconButton
+				isRepeatable
 				icon={ChevronRight}
 				label={t('history.nextMonth')}
 				disabled={!onNext}

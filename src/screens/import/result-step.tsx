@@ -55,14 +55,7 @@ export function ResultStep({
 					error={errorMessage}
 					disabled={isRunning}
 					onPress={closeScreen}
-				>
-					<Button
-						variant="plain"
-						label={t('common.undo')}
-						disabled={isRunning}
-						onPress={() => runAction(session.undoSavedImport)}
-					/>
-				</FormFooter>
+				/>
 			}
 		>
 			<View className="items-center gap-3 border-b border-rule px-5 py-8">
@@ -70,6 +63,12 @@ export function ResultStep({
 				<Text variant="title" role="status" className="max-w-full text-center">
 					{headline}
 				</Text>
+				<Button
+					variant="plain"
+					label={t('common.undo')}
+					disabled={isRunning}
+					onPress={() => runAction(session.undoSavedImport)}
+				/>
 			</View>
 			{counts
 				.filter(({ count }) => count > 0)

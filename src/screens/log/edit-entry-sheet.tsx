@@ -26,7 +26,8 @@ function ClosedEntrySheet({
 }): ReactElement {
 	const { t, formatMoney, formatDay } = useI18n();
 	const { mainCurrency } = head.settings;
-	const { amount, currency, note } = transaction;
+	const { amount, currency, note, spread } = transaction;
+	const wallet = head.wallets.find(({ id }) => id === transaction.walletId);
 	const category = head.categories.find(({ id }) => id === transaction.categoryId);
 	return (
 		<Sheet title={t(`common.kinds.${transaction.kind}`)}>
@@ -38,6 +39,13 @@ function ClosedEntrySheet({
 			/>
 			<Row title={t('common.date')} value={formatDay(transaction.day, 'medium')} />
 			{category && <Row title={t('common.category')} value={getCategoryName(category, t)} />}
+			{wallet && <Row title={t('log.paidFrom')} value={wallet.name} />}
+			{spread && (
+				<Row
+					title={t('log.spread.label')}
+					value={t('log.spread.months', { count: spread.periodCount })}
+				/>
+			)}
 			{note !== '' && <Row title={t('common.note')} subtitle={note} />}
 			<EmptyState icon={Lock} message={t('errors.periodClosed')} />
 		</Sheet>

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AmountField } from '@/components/forms/amount-field';
 import { ChipGroup } from '@/components/forms/chip-group';
@@ -10,6 +10,7 @@ import { RateField } from '@/components/forms/rate-field';
 import { IconButton } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/error-text';
 import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { listUsedCurrencies } from '@/core/conversion';

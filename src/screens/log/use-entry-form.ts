@@ -1,4 +1,5 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import { useState } from 'react';
 
 import type { SuggestedRate } from '@/components/forms/rate-field';
 import { closeScreen } from '@/components/ui/close-screen';
@@ -94,6 +95,8 @@ export function useEntryForm(
 		},
 	});
 	const { values, setValue } = form;
+	// The currency to return to when a wallet is deselected.
+	const [budgetCurrency, setBudgetCurrency] = useState(defaultValues.currency);
 	const marketRate = useMarketRate(values.currency, mainCurrency);
 
 	/** A wallet and its currency always change together. */
@@ -107,11 +110,13 @@ export function useEntryForm(
 		...form,
 		suggestedRate:
 			stored?.currency === values.currency ? { rate: stored.rateToMain } : marketRate,
-		changeCurrency: (currency) =>
-			setSource(currency, currency === values.currency ? values.walletId : null),
+		changeCurrency(currency) {
+			setBudgetCurrency(currency);
+			setSource(currency, currency === values.currency ? values.walletId : null);
+		},
 		changeWallet: (walletId) =>
 			setSource(
-				head.wallets.find(({ id }) => id === walletId)?.currency ?? values.currency,
+				head.wallets.find(({ id }) => id === walletId)?.currency ?? budgetCurrency,
 				walletId
 			),
 		deleteEntry: (transaction) => form.runAction(() => removeEntry(transaction)),

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { FieldProps } from '@/components/forms/field';
+import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { HISTORY_RANGES, type HistoryRange } from '@/core/portfolio/value-history';
 import { useI18n } from '@/i18n/use-i18n';

@@ -7,9 +7,10 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Sun from 'lucide-react-native/icons/sun';
 import Vault from 'lucide-react-native/icons/vault';
 import type { ReactElement } from 'react';
-import { Platform, Pressable, View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useI18n } from '@/i18n/use-i18n';
 
