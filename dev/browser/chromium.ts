@@ -32,6 +32,7 @@ export function getLaunchOptions(): LaunchOptions {
 			'--disable-background-networking',
 			'--disable-component-update',
 			'--disable-sync',
+			'--disable-gpu',
 			'--disable-quic',
 			'--font-render-hinting=none',
 		],
