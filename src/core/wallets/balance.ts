@@ -36,6 +36,13 @@ export function getCostAtWalletRate(wallet: WalletBalance, amount: Minor): Minor
 		: undefined;
 }
 
+/** Ignores a difference in cost of one minor unit, which rounding can cause. */
+export function hasWalletRateChanged(previous: Head, next: Head, walletId: string): boolean {
+	const { balance, costBasisMain } = getWalletBalance(next, walletId);
+	const expectedCost = getCostAtWalletRate(getWalletBalance(previous, walletId), balance);
+	return expectedCost === undefined ? balance > 0 : Math.abs(costBasisMain - expectedCost) > 1;
+}
+
 export function createOverdraftError(head: Head, walletId: string, available: Minor): RuleError {
 	return new RuleError('walletOverdrawn', {
 		amount: available,

@@ -14,7 +14,8 @@ import type { Transaction, WalletMovement } from '../records/month';
 import { RuleError } from '../rule-error';
 import { validateNote } from '../text';
 import { valueTransaction } from '../transactions/valuation';
-import { assertWalletChangeValid } from './balance';
+import { assertWalletChangeValid, hasWalletRateChanged } from './balance';
+import { hasDependentRecords } from './records';
 
 /** Locates a movement: `day` names the month file that holds it. */
 export type WalletMovementKey = Pick<WalletMovement, 'id' | 'day'>;
@@ -73,6 +74,13 @@ function getMovementCost(
 	return valueTransaction(head, { ...input, kind, currency }, existingTransaction).amountMain;
 }
 
+/** Records keep the cost they were saved at, so a changed rate would fall on the balance alone. */
+function assertDependentRateKept(ledger: Ledger, changed: Ledger, movement: WalletMovement): void {
+	if (movement.type === 'transferOut') return;
+	if (!hasWalletRateChanged(ledger.head, changed.head, movement.walletId)) return;
+	if (hasDependentRecords(ledger, movement)) throw new RuleError('walletFundsSpent');
+}
+
 /** Replaces the movement at `key` with `next`, or deletes it. */
 function replaceMovement(
 	ledger: Ledger,
@@ -91,6 +99,7 @@ function replaceMovement(
 		if (isWalletMovementLocked(ledger.head, movement)) throw new RuleError('periodClosed');
 		assertWalletChangeValid(ledger.head, changed.head, movement.walletId);
 	}
+	if (previous) assertDependentRateKept(ledger, changed, previous);
 	return offsetReplacedRecord(changed, { previous, next }, getWalletMovementPoolEffect);
 }
 

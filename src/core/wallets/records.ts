@@ -2,7 +2,7 @@
 import type { Month } from '../calendar';
 import { getMonthRecords, listStoredMonths, requireMonths, type Ledger } from '../ledger/ledger';
 import { sortByDayDescending } from '../ledger/record-order';
-import { negateAmount } from '../money';
+import { negateAmount, sumAmounts } from '../money';
 import type { Head } from '../records/head';
 import type { Transaction, WalletMovement } from '../records/month';
 import type { WalletBalance } from './balance';
@@ -45,4 +45,17 @@ export function listWalletRecords(
 			[...walletMovements, ...transactions].filter((record) => record.walletId === walletId)
 		);
 	});
+}
+
+/** Whether another record was valued at a wallet rate that included the incoming `movement`. */
+export function hasDependentRecords(ledger: Ledger, movement: WalletMovement): boolean {
+	const records = listWalletRecords(ledger, movement.walletId).filter(
+		({ id }) => id !== movement.id
+	);
+	const earlier = records.filter(({ createdAt }) => createdAt < movement.createdAt);
+	const later = records.filter(({ createdAt }) => createdAt >= movement.createdAt);
+	if (later.some((record) => !isWalletMovement(record) || record.type !== 'transferIn'))
+		return true;
+	// An earlier expense may have been edited since to spend this money.
+	return sumAmounts(earlier, (record) => getWalletChange(record).balance) < 0;
 }

@@ -134,6 +134,47 @@ describe('editing and deleting', () => {
 		);
 	});
 
+	test.each([
+		{ amount: 500_00, sentMain: 60_00 },
+		{ amount: 600_00, sentMain: 100_00 },
+	])('a partly spent transfer cannot become $sentMain for $amount', ({ amount, sentMain }) => {
+		const transfer = fundWallet();
+		spendFromWallet(250_00);
+		expect(() => moveWalletMoney(scenario, amount, { ...transfer, sentMain })).toThrow(
+			'walletFundsSpent'
+		);
+	});
+
+	test('a transfer that priced later spending cannot be deleted', () => {
+		fundWallet();
+		const transfer = moveWalletMoney(scenario, 300_00, { sentMain: 100_00 });
+		spendFromWallet(400_00);
+		expect(() => deleteMovement(transfer)).toThrow('walletFundsSpent');
+	});
+
+	test('a transfer keeps its rate once an earlier expense was moved to the wallet', () => {
+		const expense = scenario.saveEntry(50_00);
+		const transfer = fundWallet();
+		scenario.saveEntry(250_00, { id: expense.id, walletId: WALLET_ID });
+		expect(() => moveWalletMoney(scenario, 500_00, { ...transfer, sentMain: 60_00 })).toThrow(
+			'walletFundsSpent'
+		);
+	});
+
+	test('a partly spent transfer can be resized at the same rate', () => {
+		const transfer = fundWallet();
+		spendFromWallet(250_00);
+		moveWalletMoney(scenario, 1000_00, { ...transfer, sentMain: 200_00 });
+		expect(getBalance()).toEqual({ balance: 750_00, costBasisMain: 150_00 });
+	});
+
+	test('a transfer made after the last spend can change its rate', () => {
+		fundWallet();
+		spendFromWallet(500_00);
+		moveWalletMoney(scenario, 500_00, { ...fundWallet(), sentMain: 60_00 });
+		expect(getWalletRate(scenario.head, WALLET_ID)).toBe('0.12');
+	});
+
 	test('a stated balance stands when an earlier budget transfer is deleted', () => {
 		const transfer = fundWallet({ affectsBudget: true });
 		scenario
