@@ -67,7 +67,8 @@ function getGoalStatus(
 	if (targetDate === undefined) return { type: 'noDate' };
 	if (targetDate < today) return { type: 'pastTarget' };
 
-	const daysLeft = Math.max(countDaysBetween(today, targetDate), 1);
+	const daysLeft = countDaysBetween(today, targetDate);
+	if (daysLeft === 0) return { type: 'behind', dailyNeed: shortfall, catchUpAmount: shortfall };
 	const dailyNeed = divideRoundingUp(new Decimal(shortfall), daysLeft);
 	// Solves (netAmount + deposit) / dayCount >= (shortfall − deposit) / daysLeft for the deposit.
 	const deposit = divideRoundingUp(

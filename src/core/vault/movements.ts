@@ -44,9 +44,13 @@ export function getTypedAmount({ type, amountMain, amountVault }: VaultMovement)
 	return type === 'deposit' ? amountMain : amountVault;
 }
 
-/** Whether the movement is part of a closed period's pool. */
-export function isVaultMovementLocked(head: Head, movement: VaultMovement): boolean {
+function isInClosedPool(head: Head, movement: VaultMovement): boolean {
 	return isChargedToPool(movement) && isDayClosed(head, movement.day);
+}
+
+/** Whether the movement is part of a closed period's pool, or moved its leftover. */
+export function isVaultMovementLocked(head: Head, movement: VaultMovement): boolean {
+	return movement.closedPeriodId !== undefined || isInClosedPool(head, movement);
 }
 
 function convertFromMain(
@@ -85,9 +89,8 @@ function getPoolEffect(movement: VaultMovement): Minor {
 function replaceMovement(ledger: Ledger, id: string, next: VaultMovement | undefined): Ledger {
 	const { head } = ledger;
 	const previous = head.vault.movements.find((movement) => movement.id === id);
-	for (const movement of [previous, next]) {
-		if (movement && isVaultMovementLocked(head, movement)) throw new RuleError('periodClosed');
-	}
+	if (previous && isVaultMovementLocked(head, previous)) throw new RuleError('periodClosed');
+	if (next && isInClosedPool(head, next)) throw new RuleError('periodClosed');
 	const movements = next
 		? upsertById(head.vault.movements, next)
 		: removeById(head.vault.movements, id);

@@ -1,6 +1,7 @@
+import { moveVaultMoney } from '../../../../test/holdings';
 import { Scenario } from '../../../../test/scenario';
 import { deleteTransaction } from '../../transactions/replace';
-import { getVaultBalance } from '../../vault/movements';
+import { deleteVaultMovement, getVaultBalance } from '../../vault/movements';
 import { closePeriod } from '../close';
 import { getCurrentBalance } from '../stated-balance';
 import { getPeriodTotals } from '../totals';
@@ -94,5 +95,23 @@ test('an ended period’s totals need no month loaded', () => {
 	expect(getPeriodTotals({ head, months: {} }, head.periods[0]!)).toMatchObject({
 		spent: 1800_00,
 		leftover: 300_00,
+	});
+});
+
+describe.each([300_00, -200_00])('the vault movement for a leftover of %d', (leftover) => {
+	let scenario;
+	let movement;
+
+	beforeEach(() => {
+		scenario = closeApril(createEndedApril(leftover), { destination: 'vault' });
+		movement = scenario.head.vault.movements.at(-1);
+	});
+
+	test('cannot be edited', () => {
+		expect(() => moveVaultMoney(scenario, 1_00, movement)).toThrow('periodClosed');
+	});
+
+	test('cannot be deleted', () => {
+		expect(() => deleteVaultMovement(scenario.ledger, movement.id)).toThrow('periodClosed');
 	});
 });

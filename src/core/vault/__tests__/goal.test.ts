@@ -49,6 +49,12 @@ describe('status', () => {
 		});
 	});
 
+	test('on the target date, catching up takes the whole shortfall', () => {
+		expect(getProgress(createGoalScenario().openOn('2027-09-09')).status).toMatchObject({
+			catchUpAmount: 1000_00,
+		});
+	});
+
 	test('after the target date, it reports the shortfall', () => {
 		expect(getProgress(createGoalScenario().openOn('2027-09-10'))).toMatchObject({
 			status: { type: 'pastTarget' },
