@@ -25,3 +25,12 @@ export async function getOrCreateBackupKey(
 export function retireBackupKey(state: StoreApi<BackupState>): void {
 	state.setState({ backupKey: undefined, lastCopy: undefined, pause: undefined });
 }
+
+/** Retires the key after a choice of the user, so that the copies so far raise no conflict. */
+export function retireKeyWithoutConflict({ clock }: Services, state: StoreApi<BackupState>): void {
+	const { lastCopy } = state.getState();
+	// The last copy is dated in the future if the clock has moved back.
+	const lastCopyMs = lastCopy ? Date.parse(lastCopy.createdAt) : 0;
+	state.setState({ conflictResolvedAtMs: Math.max(clock.getNow().getTime(), lastCopyMs) });
+	retireBackupKey(state);
+}

@@ -6,7 +6,7 @@ import type { DocumentFormat } from '@/services/documents/document-service';
 import type { AppCore, Feature } from '../app-core';
 import type { LedgerState } from '../ledger/ledger-state';
 import { createAutomaticBackup, type BackupActivity } from './automatic-backup';
-import { retireBackupKey } from './backup-key';
+import { retireBackupKey, retireKeyWithoutConflict } from './backup-key';
 import { createBackupState, type BackupState } from './backup-state';
 import { deleteCopies, listCopies } from './cloud-copies';
 import { exportRecords } from './export-records';
@@ -39,8 +39,11 @@ export function createBackupStore(app: AppCore): BackupStore {
 	const { activity, backUpNow } = automaticBackup;
 
 	/** Both "Start fresh" and "Erase all data" pass through the status `empty`. */
-	function retireKeyIfEmpty({ status }: LedgerState): void {
-		if (status === 'empty') retireBackupKey(state);
+	function retireKeyIfEmpty({ status }: LedgerState, previous?: LedgerState): void {
+		if (status !== 'empty') return;
+		const wasErased = previous?.status === 'ready' || previous?.status === 'damaged';
+		if (wasErased) retireKeyWithoutConflict(app.services, state);
+		else retireBackupKey(state);
 	}
 
 	return {

@@ -12,7 +12,7 @@ import type { ParsedDocument } from '@/db/document/parse-document';
 import { isLanguage } from '@/i18n/languages';
 
 import type { AppCore } from '../app-core';
-import { retireBackupKey } from './backup-key';
+import { retireBackupKey, retireKeyWithoutConflict } from './backup-key';
 import type { BackupState } from './backup-state';
 import { downloadCopy, listCopies } from './cloud-copies';
 import { readLedgerDocument } from './ledger-document';
@@ -63,7 +63,7 @@ export function createRestoreActions(app: AppCore, state: StoreApi<BackupState>)
 		},
 
 		async restoreSafetyCopy() {
-			retireBackupKey(state);
+			retireKeyWithoutConflict(services, state);
 			await ledger.restoreSafetyCopy();
 		},
 
@@ -76,7 +76,7 @@ export function createRestoreActions(app: AppCore, state: StoreApi<BackupState>)
 		},
 
 		async acceptDataLoss() {
-			retireBackupKey(state);
+			retireKeyWithoutConflict(services, state);
 			await ledger.applyChange(discardDamagedMonths);
 			await ledger.acknowledgeRollback();
 		},

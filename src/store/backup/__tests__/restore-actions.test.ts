@@ -172,3 +172,37 @@ test('records that were rolled back do not replace the copy that holds the lost 
 
 	expect(await restartedPhone.listNotes()).toEqual(['first']);
 });
+
+describe('conflict with the copies of a retired key', () => {
+	async function isConflictResolved({ backup }: typeof phone) {
+		const copies = await backup.listCopies();
+		const { conflictResolvedAtMs = 0 } = backup.getState();
+		return copies.every(({ createdAtMs }) => createdAtMs <= conflictResolvedAtMs);
+	}
+
+	test('is resolved by erasing', async () => {
+		await phone.ledger.eraseLedger();
+
+		expect(await isConflictResolved(phone)).toBe(true);
+	});
+
+	test('is resolved by erasing after the clock moved back', async () => {
+		phone.services.setNow('2027-05-10T09:00');
+		await phone.ledger.eraseLedger();
+
+		expect(await isConflictResolved(phone)).toBe(true);
+	});
+
+	test('is resolved by going back to the safety copy', async () => {
+		await phone.backup.restoreDocument(await phone.readLatestCopy());
+		phone.services.setNow('2027-06-01T20:00');
+		await phone.backup.backUpNow();
+		await phone.backup.restoreSafetyCopy();
+
+		expect(await isConflictResolved(phone)).toBe(true);
+	});
+
+	test('stays open on a new install', async () => {
+		expect(await isConflictResolved(await launchSecondPhone())).toBe(false);
+	});
+});
