@@ -1,13 +1,19 @@
 /** A holding is an asset, the vault or a wallet. Valuing one never changes its records. */
 import type { Ledger } from '../ledger/ledger';
 import type { RatesResponse } from '../market/contract';
-import { convertMoney, divideToRate, sumAmounts, type Minor } from '../money';
+import { divideToRate, sumAmounts, type Minor } from '../money';
 import type { Head } from '../records/head';
 import type { Asset, Wallet } from '../records/holdings';
 import { getVaultBalance } from '../vault/movements';
 import { getWalletBalance } from '../wallets/balance';
 import { getSnapshotValues } from './snapshots';
-import { convertValue, createExactValue, getAssetValue, type ExactValue } from './valuation';
+import {
+	convertValue,
+	convertValueAtRate,
+	createExactValue,
+	getAssetValue,
+	type ExactValue,
+} from './valuation';
 
 const VAULT_HOLDING_ID = 'vault';
 
@@ -52,12 +58,11 @@ function createAssetHolding(head: Head, asset: Asset, rates: RatesResponse | und
 /** Without a market rate, the vault counts at the rate of its last movement. */
 function createVaultHolding(head: Head, rates: RatesResponse | undefined): Holding {
 	const { vault, settings } = head;
-	const balance = { amount: getVaultBalance(vault), currency: vault.currency };
-	const value = createExactValue(balance);
+	const value = createExactValue({ amount: getVaultBalance(vault), currency: vault.currency });
 	const lastMovement = vault.movements.at(-1);
 	const valueMain = lastMovement
 		? (convertValue(value, settings.mainCurrency, rates) ??
-			convertMoney(balance, divideToRate(1, lastMovement.rate), settings.mainCurrency))
+			convertValueAtRate(value, settings.mainCurrency, divideToRate(1, lastMovement.rate)))
 		: 0;
 	return {
 		id: VAULT_HOLDING_ID,

@@ -36,6 +36,16 @@ export function getAssetValue(
 		: createExactValue({ amount: manualValue, currency });
 }
 
+/** Returns `undefined` if the result exceeds `MAX_MAJOR_UNITS`. */
+export function convertValueAtRate(
+	value: ExactValue,
+	targetCurrency: Currency,
+	rate: DecimalString
+): Minor | undefined {
+	const majorUnits = new Decimal(value.majorUnits).times(rate);
+	return majorUnits.gt(MAX_MAJOR_UNITS) ? undefined : convertToMinor(majorUnits, targetCurrency);
+}
+
 /** Returns `undefined` if `rates` lacks the rate or the result exceeds `MAX_MAJOR_UNITS`. */
 export function convertValue(
 	value: ExactValue,
@@ -43,9 +53,7 @@ export function convertValue(
 	rates: RatesResponse | undefined
 ): Minor | undefined {
 	const rate = getExchangeRate(rates, value.currency, targetCurrency);
-	if (rate === undefined) return undefined;
-	const majorUnits = new Decimal(value.majorUnits).times(rate);
-	return majorUnits.gt(MAX_MAJOR_UNITS) ? undefined : convertToMinor(majorUnits, targetCurrency);
+	return rate === undefined ? undefined : convertValueAtRate(value, targetCurrency, rate);
 }
 
 /** Rounds `value` in its own currency. `undefined` if it exceeds `MAX_MAJOR_UNITS`. */

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { moveVaultMoney } from '../../../../test/holdings';
 import {
 	CASH_ASSET,
 	PortfolioScenario,
@@ -9,6 +10,7 @@ import {
 import { updateHead } from '../../ledger/ledger';
 import { saveVaultMovement } from '../../vault/movements';
 import { setDisplayCurrency, setNetWorthInclusion } from '../changes';
+import { listHoldings } from '../holdings';
 import { DEFAULT_TREND_OPTIONS, getPortfolioOverview, getTrend } from '../overview';
 
 function createPricedStock() {
@@ -177,4 +179,12 @@ describe('display currency', () => {
 	test('falls back to the main currency without a rate', () => {
 		expect(getPortfolioOverview(ledger, undefined).displayCurrency).toBe('EUR');
 	});
+});
+
+test('a vault whose last rate gives an out-of-range value has none without market rates', () => {
+	const scenario = createDollarVault();
+	moveVaultMoney(scenario, 1, { type: 'withdraw', rate: '0.000000000001' });
+	expect(listHoldings(scenario.ledger, undefined)).toMatchObject([
+		{ type: 'vault', valueMain: undefined },
+	]);
 });
