@@ -1,5 +1,11 @@
 /** Reads a typed amount: `14,99` is 14.99 in any language, and `3.000` is 3000 in German only. */
-import { convertToMinor, getCurrencyDecimals, type Currency, type Minor } from '../money';
+import {
+	convertToDecimal,
+	convertToMinor,
+	getCurrencyDecimals,
+	type Currency,
+	type Minor,
+} from '../money';
 import { evaluateArithmetic, normalizeOperators, type ArithmeticProblem } from './arithmetic';
 import { MAX_NUMBER_TEXT_LENGTH, type NumberProblem, type ParseResult } from './number-text';
 
@@ -14,6 +20,8 @@ export type AmountRules = {
 	groupingMark: string | undefined;
 	/** A balance may be zero or negative; an amount may not. */
 	isBalance?: boolean;
+	/** An amount that the form filled in itself, which is exempt from `MAX_TYPED_AMOUNT`. */
+	prefilledAmount?: Minor;
 };
 
 export function hasArithmetic(text: string): boolean {
@@ -23,7 +31,7 @@ export function hasArithmetic(text: string): boolean {
 /** The result of arithmetic is rounded once, half away from zero. */
 export function parseAmount(
 	text: string,
-	{ currency, groupingMark, isBalance }: AmountRules
+	{ currency, groupingMark, isBalance, prefilledAmount }: AmountRules
 ): ParseResult<Minor, AmountProblem> {
 	if (text.trim() === '') return { ok: false, problem: 'empty' };
 	if (text.length > MAX_NUMBER_TEXT_LENGTH) return { ok: false, problem: 'malformed' };
@@ -33,7 +41,11 @@ export function parseAmount(
 	});
 	if (!result.ok) return result;
 	if (!isBalance && result.value.lt(0)) return { ok: false, problem: 'negative' };
-	if (result.value.abs().gt(MAX_TYPED_AMOUNT)) return { ok: false, problem: 'tooLarge' };
+	const isPrefilled =
+		prefilledAmount !== undefined &&
+		result.value.eq(convertToDecimal(prefilledAmount, currency));
+	if (!isPrefilled && result.value.abs().gt(MAX_TYPED_AMOUNT))
+		return { ok: false, problem: 'tooLarge' };
 	const amount = convertToMinor(result.value, currency);
 	return !isBalance && amount === 0
 		? { ok: false, problem: 'zero' }

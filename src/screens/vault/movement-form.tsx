@@ -48,7 +48,7 @@ export function MovementForm(options: MovementFormOptions): ReactElement {
 	const typedCurrency = getTypedCurrency(head, type);
 	const isForeign = vaultCurrency !== mainCurrency;
 
-	const preview = useMovementPreview(form, typedCurrency);
+	const preview = useMovementPreview(form);
 	const effectText = useFundEffectText(preview);
 	const hintLines = [
 		preview && isForeign && getConversionText(preview.ledger.head, id, localizer),

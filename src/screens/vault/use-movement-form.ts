@@ -11,6 +11,7 @@ import {
 	saveVaultMovement,
 	type VaultMovementInput,
 } from '@/core/vault/movements';
+import { useAmountParser } from '@/hooks/use-amount-parser';
 import { useApp } from '@/hooks/use-app';
 import { useAppForm, type AppForm } from '@/hooks/use-app-form';
 import { useMarketRate } from '@/hooks/use-market-rate';
@@ -31,6 +32,8 @@ export type MovementFormOptions = {
 };
 
 export type VaultMovementForm = AppForm<MovementValues> & {
+	/** `undefined` while the amount field would be refused. */
+	amount: Minor | undefined;
 	/** Only a new movement of a foreign vault takes a rate. */
 	hasRateField: boolean;
 	marketRate: SuggestedRate | undefined;
@@ -46,6 +49,7 @@ export function useMovementForm({
 	const { t, formatMoney, formatAmountInput } = useI18n();
 	const saveAndClose = useSaveAndClose();
 	const [newId] = useState(useApp().services.createId);
+	const parseAmountText = useAmountParser(initialAmount);
 	const marketRate = useMarketRate(head.settings.mainCurrency, head.vault.currency);
 	const hasRateField = !stored && head.vault.currency !== head.settings.mainCurrency;
 
@@ -82,16 +86,22 @@ export function useMovementForm({
 			rate: null,
 			note: stored?.note ?? '',
 		},
-		parseValues: (values, reader) => ({
-			...values,
-			amount: reader.readAmount('amount', getTypedCurrency(head, values.type)),
-			rate: hasRateField ? reader.readRate('rate', marketRate?.rate) : undefined,
-		}),
+		parseValues: (values, reader) => {
+			const currency = getTypedCurrency(head, values.type);
+			return {
+				...values,
+				amount:
+					parseAmountText(values.amount, currency) ??
+					reader.readAmount('amount', currency),
+				rate: hasRateField ? reader.readRate('rate', marketRate?.rate) : undefined,
+			};
+		},
 		onSubmit: saveMovement,
 	});
 
 	return {
 		...form,
+		amount: parseAmountText(form.values.amount, getTypedCurrency(head, form.values.type)),
 		hasRateField,
 		marketRate,
 		deleteMovement: (movement) => form.runAction(() => removeMovement(movement)),

@@ -2,9 +2,7 @@ import { useMemo, useState } from 'react';
 
 import { getFieldRate, type SuggestedRate } from '@/components/forms/rate-field';
 import { getWritableDay } from '@/core/budget/periods';
-import { parseAmount } from '@/core/input/amount';
 import type { LedgerChange } from '@/core/ledger/ledger';
-import type { Minor } from '@/core/money';
 import type { Head } from '@/core/records/head';
 import type { Wallet } from '@/core/records/holdings';
 import type { WalletMovement } from '@/core/records/month';
@@ -16,6 +14,7 @@ import {
 	saveWalletMovement,
 	type WalletMovementInput,
 } from '@/core/wallets/movements';
+import { useAmountParser } from '@/hooks/use-amount-parser';
 import { useApp } from '@/hooks/use-app';
 import { useAppForm, type AppForm } from '@/hooks/use-app-form';
 import { useChangePreview, type ChangePreview } from '@/hooks/use-change-preview';
@@ -56,7 +55,7 @@ export function useMovementForm({
 	type,
 	stored,
 }: MovementFormOptions): WalletMovementForm {
-	const { t, formatMoney, formatAmountInput, groupingMark } = useI18n();
+	const { t, formatMoney, formatAmountInput } = useI18n();
 	const saveAndClose = useSaveAndClose();
 	const [newId] = useState(useApp().services.createId);
 	const { id: walletId, currency } = wallet;
@@ -71,13 +70,9 @@ export function useMovementForm({
 	const hasRateField = isForeign && type === 'extra' && !stored && balance === 0;
 	const marketRate = useMarketRate(currency, mainCurrency);
 
-	// An amount that the form fills in itself is exempt from the limit on typed amounts.
-	const prefilledAmount = stored?.amount ?? (type === 'transferOut' ? balance : 0);
-	function readPrefilledAmount(text: string): Minor | undefined {
-		const isPrefilled =
-			prefilledAmount > 0 && text === formatAmountInput(prefilledAmount, currency);
-		return isPrefilled ? prefilledAmount : undefined;
-	}
+	const prefilledAmount = stored?.amount ?? (type === 'transferOut' ? balance : undefined);
+	const parseWalletAmount = useAmountParser(prefilledAmount);
+	const parseSentAmount = useAmountParser(stored?.costMain);
 
 	function saveMovement(input: WalletMovementInput): Promise<void> {
 		const amount = formatMoney(input.amount, currency);
@@ -110,12 +105,15 @@ export function useMovementForm({
 			affectsBudget: stored?.affectsBudget ?? false,
 			note: stored?.note ?? '',
 		},
-		parseValues: ({ amount, affectsBudget, note }, reader) => ({
+		parseValues: ({ amount, sentMain, affectsBudget, note }, reader) => ({
 			...fixedFields,
 			affectsBudget,
 			note,
-			amount: readPrefilledAmount(amount) ?? reader.readAmount('amount', currency),
-			sentMain: hasSentField ? reader.readAmount('sentMain', mainCurrency) : undefined,
+			amount: parseWalletAmount(amount, currency) ?? reader.readAmount('amount', currency),
+			sentMain: hasSentField
+				? (parseSentAmount(sentMain, mainCurrency) ??
+					reader.readAmount('sentMain', mainCurrency))
+				: undefined,
 			rateToMain: hasRateField ? reader.readRate('rate', marketRate?.rate) : undefined,
 		}),
 		onSubmit: saveMovement,
@@ -123,15 +121,13 @@ export function useMovementForm({
 
 	const { values } = form;
 	const rateToMain = getFieldRate(values.rate, marketRate);
-	const typed = parseAmount(values.amount, { currency, groupingMark });
-	const amount = typed.ok ? typed.value : readPrefilledAmount(values.amount);
+	const amount = parseWalletAmount(values.amount, currency);
+	const sentMain = parseSentAmount(values.sentMain, mainCurrency);
 	const change = useMemo((): LedgerChange | undefined => {
-		const sent = parseAmount(values.sentMain, { currency: mainCurrency, groupingMark });
 		if (amount === undefined) return undefined;
-		const sentMain = sent.ok ? sent.value : undefined;
 		const input = { ...fixedFields, ...values, amount, sentMain, rateToMain };
 		return (ledger, context) => saveWalletMovement(ledger, input, context);
-	}, [fixedFields, values, amount, rateToMain, mainCurrency, groupingMark]);
+	}, [fixedFields, values, amount, sentMain, rateToMain]);
 	const preview = useChangePreview(change);
 
 	return {

@@ -135,3 +135,15 @@ test('any text gives a plain decimal or a named refusal', () => {
 		{ numRuns: 3000 }
 	);
 });
+
+describe('with a prefilled amount above the limit', () => {
+	const rules = { currency: 'JPY', groupingMark: ',', prefilledAmount: 16_000_000 };
+
+	test('that amount is accepted', () => {
+		expect(parseAmount('16000000', rules)).toEqual({ ok: true, value: 16_000_000 });
+	});
+
+	test('any other amount above the limit is refused', () => {
+		expect(parseAmount('15000000', rules)).toEqual({ ok: false, problem: 'tooLarge' });
+	});
+});
