@@ -88,3 +88,12 @@ test('a second tab waits until the first one closes', async ({ page, context }) 
 	await page.close();
 	await expectFigure(secondPage, '€70.00');
 });
+
+test('a date before set-up shows a notice until the date is corrected', async ({ page }) => {
+	const notice = getButton(page, /^Check your phone’s date/);
+	await moveClock(page, '2027-05-10T09:00');
+	await expect(notice).toContainText('10 May 2027');
+
+	await moveClock(page, '2027-06-01T10:00');
+	await expect(notice).toBeHidden();
+});

@@ -74,7 +74,7 @@ test('three months with an absence, a back-dated entry, a refund and both kinds 
 		await expect(page.getByTestId('history-month')).toHaveText(
 			[
 				'August 2027 €2,240.00 left Budget €2,240.00 Spent €0.00 Saved €0.00 1 day under 0 days over 2 not logged',
-				'July 2027 Closed Budget €440.00 Spent €300.00 Saved €140.00 4 days under 1 day over 26 not logged',
+				'July 2027 Closed Budget €2,100.00 Spent €1,960.00 Saved €140.00 4 days under 1 day over 26 not logged',
 				'June 2027 Closed Budget €2,100.00 Spent €1,500.00 Saved €600.00 27 days under 3 days over',
 			],
 			{ useInnerText: true }
@@ -86,6 +86,12 @@ test('three months with an absence, a back-dated entry, a refund and both kinds 
 		await expect(page.getByTestId('month-category')).toHaveText(
 			['Groceries €300.00 June: €750.00 −€450.00', 'Shopping €0.00 June: €750.00 −€750.00'],
 			{ useInnerText: true }
+		);
+	});
+
+	await test.step('the correction of July shows as spending that was not logged', async () => {
+		await expect(page.getByTestId('month-spent')).toContainText(
+			'Includes €1,660.00 not logged'
 		);
 	});
 

@@ -2,14 +2,21 @@
  * Brings the ledger to a date. Missed days get the fund they would have had at their midnight:
  * a pool of 2100.00 left alone from 1 June has a fund of 84.00 on the 6th.
  */
-import { addDays, getEarlierDay, listMonths, type Day } from '../calendar';
-import { requireMonths, updateHead, type ChangeContext, type Ledger } from '../ledger/ledger';
+import { addDays, getDayInMonth, getEarlierDay, listMonths, type Day } from '../calendar';
+import {
+	isMonthDamaged,
+	requireMonths,
+	updateHead,
+	type ChangeContext,
+	type Ledger,
+} from '../ledger/ledger';
+import type { Head } from '../records/head';
 import { postDueItems } from '../recurring/postings';
 import { freezeReserves } from '../recurring/reserves';
-import { freezeFunds } from './funds';
+import { freezeFundedDays } from './funding';
 import { truncateAbsences } from './not-logged';
 import { getCurrentPeriod, getPeriodOfDay, savePeriod } from './periods';
-import { buildPeriodBudget, getIncomeTotal, getPartsBefore } from './pool';
+import { buildPeriodBudget } from './pool';
 
 /** Advances to `targetDay`, or to the end of the period that contains tomorrow if that is earlier. */
 function advanceWithinPeriod(ledger: Ledger, targetDay: Day, context: ChangeContext): Ledger {
@@ -25,10 +32,7 @@ function advanceWithinPeriod(ledger: Ledger, targetDay: Day, context: ChangeCont
 
 	const period = getCurrentPeriod(next.head);
 	if (period.state === 'closed') return next;
-	const budget = buildPeriodBudget(next, period);
-	if (next.head.setupState === 'unfunded' && getIncomeTotal(budget.opening) === 0) return next;
-	next = updateHead(next, { setupState: 'complete' });
-	return freezeFunds(next, period, { firstDay, lastDay }, (day) => getPartsBefore(budget, day));
+	return freezeFundedDays(next, buildPeriodBudget(next, period), { firstDay, lastDay });
 }
 
 /** Nothing is deleted: later days get their fund afresh when they are reached again. */
@@ -47,13 +51,25 @@ function moveBack(ledger: Ledger, targetDay: Day): Ledger {
 	});
 }
 
+export function isBeforeSetup(head: Head, day: Day): boolean {
+	return day < head.settings.installDate;
+}
+
+/** Returns the later `day`, or the last day before a damaged month in which no fund can be frozen. */
+export function getLastReachableDay(ledger: Ledger, day: Day): Day {
+	const laterMonths = listMonths({ firstDay: ledger.head.currentDay, lastDay: day }).slice(1);
+	requireMonths(ledger, laterMonths);
+	const damagedMonth = laterMonths.find((month) => isMonthDamaged(ledger, month));
+	return damagedMonth ? addDays(getDayInMonth(damagedMonth, 1), -1) : day;
+}
+
 /**
  * Returns the same ledger when it is already at `targetDay`. A date before onboarding has no
  * budget, so the ledger stays where it is until the clock is right again.
  */
 export function advanceToDay(ledger: Ledger, targetDay: Day, context: ChangeContext): Ledger {
 	const { head } = ledger;
-	if (targetDay === head.currentDay || targetDay < head.settings.installDate) return ledger;
+	if (targetDay === head.currentDay || isBeforeSetup(head, targetDay)) return ledger;
 	if (targetDay < head.currentDay) return moveBack(ledger, targetDay);
 
 	requireMonths(

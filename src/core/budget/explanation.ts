@@ -2,15 +2,13 @@
  * The line under the figure. It splits fund minus plan into causes and names the largest:
  * a fund of 71.03 against a plan of 70.00, after a day of 40.00, is "you spent less earlier".
  */
-import { countDaysBetween, type Day } from '../calendar';
+import type { Day } from '../calendar';
 import { listRecords, type Ledger } from '../ledger/ledger';
 import type { Minor } from '../money';
-import { getFixedTotal, getIncomeTotal, getPartsBefore } from './pool';
+import { listPlanEffects, type PlanCause } from './plan-effects';
 import type { TodayFigures } from './today';
 
 export const EVENING_START_TIME = '18:00';
-
-type PlanCause = 'spending' | 'bills' | 'income' | 'deposit' | 'adjustment';
 
 export type Explanation =
 	| { type: 'short'; shortfall: Minor; lastDay: Day }
@@ -23,23 +21,14 @@ export type Explanation =
 	| { type: 'overToday' }
 	| { type: 'onPlan' };
 
-function explainPlanDifference({ budget, day, fund }: TodayFigures): Explanation | undefined {
+function explainPlanDifference(
+	ledger: Ledger,
+	{ budget, fund }: TodayFigures
+): Explanation | undefined {
 	const { plan } = budget.period;
 	if (!plan || fund === plan.fund) return undefined;
-	const atPlan = getPartsBefore(budget, plan.day);
-	const atMidnight = getPartsBefore(budget, day);
-	const poolEffects: [PlanCause, Minor][] = [
-		[
-			'spending',
-			plan.fund * countDaysBetween(plan.day, day) - (atMidnight.spent - atPlan.spent),
-		],
-		['bills', plan.fixed - getFixedTotal(atMidnight)],
-		['income', getIncomeTotal(atMidnight) - plan.income],
-		['deposit', atPlan.deposits - atMidnight.deposits],
-		['adjustment', atMidnight.adjustments - atPlan.adjustments],
-	];
 	const direction = Math.sign(fund - plan.fund);
-	const [largest] = poolEffects
+	const [largest] = listPlanEffects(ledger, budget, plan)
 		.filter(([, effect]) => Math.sign(effect) === direction)
 		.sort(([, left], [, right]) => Math.abs(right) - Math.abs(left));
 	// Without a cause the difference is the remainder of rounding funds down.
@@ -70,10 +59,11 @@ export function explainToday(
 	if (figures.balance < 0) return { type: 'short', shortfall: -figures.balance, lastDay };
 	if (figures.balance < figures.remaining) return { type: 'lowBalance', lastDay };
 	if (isEvening) return { type: 'closing' };
-	const hasPeriodChanged = countDaysBetween(figures.day, lastDay) + 1 !== figures.daysLeft;
+	const hasPeriodChanged = figures.currentDaysLeft !== figures.daysLeft;
 	if (figures.pendingChange !== 0 || hasPeriodChanged) return { type: 'changedToday' };
 	if (figures.status === 'over') return { type: 'overToday' };
 	return (
-		explainLargeBill(ledger, figures) ?? explainPlanDifference(figures) ?? { type: 'onPlan' }
+		explainLargeBill(ledger, figures) ??
+		explainPlanDifference(ledger, figures) ?? { type: 'onPlan' }
 	);
 }

@@ -35,30 +35,40 @@ function replaceDayRecords(ledger: Ledger, range: DayRange, records: DayRecord[]
 	return next;
 }
 
-/** Freezes the fund of each day of `period` within `range`. The period's first fund is its plan. */
+export function hasPlanBefore({ plan }: Period, day: Day): boolean {
+	return plan !== undefined && plan.day < day;
+}
+
+/**
+ * Freezes the fund of each day of `period` within `range`. A day for which `getParts` returns
+ * `undefined` has no fund. The period's first fund is its plan.
+ */
 export function freezeFunds(
 	ledger: Ledger,
 	period: Period,
 	range: DayRange,
-	getParts: (day: Day) => PoolParts
+	getParts: (day: Day) => PoolParts | undefined
 ): Ledger {
 	const days = intersectRanges(range, period);
 	const firstDaysLeft = countDays({ firstDay: days.firstDay, lastDay: period.lastDay });
-	const records = listDays(days).map((day, index) => {
-		const pool = getPool(getParts(day));
+	const records = listDays(days).flatMap((day, index) => {
+		const parts = getParts(day);
+		if (!parts) return [];
+		const pool = getPool(parts);
 		const daysLeft = firstDaysLeft - index;
 		return { day, pool, daysLeft, fund: divideRoundingDown(pool, daysLeft) };
 	});
 	const next = replaceDayRecords(ledger, days, records);
 
+	if (hasPlanBefore(period, days.firstDay)) return next;
 	const [first] = records;
-	if (!first || (period.plan && period.plan.day < first.day)) return next;
-	const parts = getParts(first.day);
-	const plan = {
+	const parts = first && getParts(first.day);
+	const plan = parts && {
 		day: first.day,
 		fund: first.fund,
 		income: getIncomeTotal(parts),
 		fixed: getFixedTotal(parts),
+		adjustments: parts.adjustments || undefined,
 	};
 	return savePeriod(next, { ...period, plan });
 }

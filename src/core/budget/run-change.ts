@@ -2,6 +2,7 @@
 import { getMonthOfDay, type Month } from '../calendar';
 import type { ChangeContext, Ledger, LedgerChange } from '../ledger/ledger';
 import { advanceToDay } from './advance';
+import { refreshFirstFund } from './funding';
 import { getLastInfluencingDay } from './not-logged';
 import { listPeriodsToClose, savePeriod } from './periods';
 import { refreshSetupFund } from './setup';
@@ -57,5 +58,5 @@ export function runChange(
 	);
 	const changed = change(advanced, context);
 	if (changed === ledger) return ledger;
-	return refreshPeriodTotals(ledger, refreshSetupFund(advanced, changed));
+	return refreshPeriodTotals(ledger, refreshFirstFund(refreshSetupFund(advanced, changed)));
 }

@@ -47,12 +47,12 @@ function updateStartingBalance(previous: Ledger, ledger: Ledger): Ledger {
 /** Returns the parts behind today's fund, or `undefined` while there is no income or balance. */
 function getSetupParts({ head }: Ledger, budget: PeriodBudget): PoolParts | undefined {
 	const parts = getPartsBefore(budget, head.currentDay);
-	if (parts.recurringIncome > 0 || head.statedBalance?.typedAmountMain !== undefined)
-		return parts;
-	// With nothing else to build a fund on, today's one-off income counts at once.
+	if (parts.recurringIncome > 0) return parts;
+	// Without recurring income, today's one-off income counts at once.
 	const { extraIncome, spreadIncome } = getPartsThrough(budget, head.currentDay);
 	const partsWithIncome = { ...parts, extraIncome, spreadIncome };
-	return getIncomeTotal(partsWithIncome) > 0 ? partsWithIncome : undefined;
+	const hasTypedBalance = head.statedBalance?.typedAmountMain !== undefined;
+	return hasTypedBalance || getIncomeTotal(partsWithIncome) > 0 ? partsWithIncome : undefined;
 }
 
 /** Applies the set-up rules to the change from `previous` to `ledger`, which share a current day. */

@@ -15,6 +15,7 @@ import { checkMinor, type Minor } from '../money';
 import type { Head } from '../records/head';
 import type { Adjustment } from '../records/month';
 import { RuleError } from '../rule-error';
+import { findDayRecord } from './funds';
 import { assertDayOpen, getCurrentPeriod, listPeriodsToClose } from './periods';
 import { buildPeriodBudget, getPartsThrough, getPool } from './pool';
 
@@ -30,15 +31,17 @@ export function getCurrentBalance(ledger: Ledger): Minor {
 	return getPool(getPartsThrough(budget, ledger.head.currentDay));
 }
 
-/** During set-up the balance is a starting balance, which reaches today's fund at once. */
+/** During set-up or without a fund, `balance` is a starting balance and sets today's fund at once. */
 export function correctBalance(ledger: Ledger, balance: Minor, context: ChangeContext): Ledger {
 	const { head } = ledger;
 	assertDayOpen(head, head.currentDay);
 	if (listPeriodsToClose(head).length > 0) throw new RuleError('earlierPeriodOpen');
 	const record = { id: context.createId(), day: head.currentDay, createdAt: context.timestamp };
+	const isFundFrozen =
+		head.setupState === 'complete' && findDayRecord(ledger, head.currentDay) !== undefined;
 	const next = saveAdjustment(ledger, {
 		...record,
-		reason: head.setupState === 'complete' ? 'correction' : 'startingBalance',
+		reason: isFundFrozen ? 'correction' : 'startingBalance',
 		amountMain: checkMinor(balance - getCurrentBalance(ledger)),
 	});
 	return updateHead(next, { statedBalance: { ...record, typedAmountMain: balance } });

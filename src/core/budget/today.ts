@@ -28,6 +28,8 @@ export type TodayFigures = DayRecord & {
 	pendingChange: Minor;
 	/** The pool with everything dated through today counted. */
 	balance: Minor;
+	/** Includes today. Differs from the frozen `daysLeft` on the day of a pay-day change. */
+	currentDaysLeft: number;
 	isLastDay: boolean;
 	/** Tomorrow's fund or, on the period's last day, the leftover. */
 	next: { ifStopNow: Minor; ifAllUsed: Minor };
@@ -55,6 +57,7 @@ export function getTodayFigures(ledger: Ledger): TodayFigures | undefined {
 		status: getDayStatus(record.fund, spent),
 		pendingChange: checkMinor(balance + spent - record.pool),
 		balance,
+		currentDaysLeft: daysAfterToday + 1,
 		isLastDay: daysAfterToday === 0,
 		next: {
 			ifStopNow: divideRoundingDown(balance, divisor),

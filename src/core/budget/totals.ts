@@ -1,7 +1,7 @@
 /** How a period went: each day against its fund, and the sums that History shows. */
 import { getEarlierDay, listMonths } from '../calendar';
 import { isMonthDamaged, listRecords, type Ledger } from '../ledger/ledger';
-import type { Minor } from '../money';
+import { sumAmounts, type Minor } from '../money';
 import type { Period, PeriodTotals } from '../records/budget';
 import type { DayRecord } from '../records/month';
 import { getNotLoggedDays } from './not-logged';
@@ -34,6 +34,13 @@ export function listDayResults(ledger: Ledger, budget: PeriodBudget): DayResult[
 	});
 }
 
+function sumCorrections(ledger: Ledger, period: Period): Minor {
+	const corrections = listRecords(ledger, 'adjustments', period).filter(
+		({ reason, day }) => reason === 'correction' && day <= ledger.head.currentDay
+	);
+	return sumAmounts(corrections, ({ amountMain }) => amountMain);
+}
+
 /** Day counts cover complete days only. A period with a damaged month keeps its stored totals. */
 export function computePeriodTotals(ledger: Ledger, period: Period): PeriodTotals {
 	const isDamaged = listMonths(period).some((month) => isMonthDamaged(ledger, month));
@@ -47,6 +54,7 @@ export function computePeriodTotals(ledger: Ledger, period: Period): PeriodTotal
 	return {
 		income: getIncomeTotal(parts),
 		adjustments: parts.startingBalance + parts.adjustments,
+		corrections: sumCorrections(ledger, period) || undefined,
 		fixed: getFixedTotal(parts),
 		savedToVault: parts.deposits,
 		spent: parts.spent,

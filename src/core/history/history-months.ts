@@ -10,7 +10,9 @@ import type { Minor } from '../money';
 import type { Period, PeriodTotals } from '../records/budget';
 import type { Head } from '../records/head';
 
-export type MonthTotals = PeriodTotals & {
+export type MonthTotals = Omit<PeriodTotals, 'corrections'> & {
+	/** A net downward correction. It counts in `spent` instead of `adjustments`. */
+	notLoggedSpent: Minor;
 	/** Income and adjustments, less bills. */
 	budget: Minor;
 	/**
@@ -65,13 +67,18 @@ function getSavedAmount(totals: PeriodTotals, state: HistoryMonth['state']): Min
 
 function summarizePeriod(ledger: Ledger, period: Period): HistoryMonth {
 	const state = getMonthState(ledger.head, period);
-	const totals = getPeriodTotals(ledger, period);
+	const { corrections = 0, ...totals } = getPeriodTotals(ledger, period);
+	const notLoggedSpent = Math.max(-corrections, 0);
+	const adjustments = totals.adjustments + notLoggedSpent;
 	return {
 		period,
 		state,
 		totals: {
 			...totals,
-			budget: totals.income + totals.adjustments - totals.fixed,
+			adjustments,
+			notLoggedSpent,
+			spent: totals.spent + notLoggedSpent,
+			budget: totals.income + adjustments - totals.fixed,
 			saved: getSavedAmount(totals, state),
 		},
 	};

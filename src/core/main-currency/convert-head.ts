@@ -30,6 +30,7 @@ function convertPeriod(
 			fund: convertAmount(plan.fund),
 			income: convertAmount(plan.income),
 			fixed: convertAmount(plan.fixed),
+			adjustments: convertOptionalAmount(plan.adjustments),
 		},
 		reservedMain: convertOptionalAmount(period.reservedMain),
 		releasedMain: convertOptionalAmount(period.releasedMain),

@@ -78,7 +78,7 @@ function convertTotals(
 	converter: Converter
 ): PeriodTotals {
 	const convertTotal = (name: keyof PeriodTotals): Minor =>
-		after[name] + converter.convertAmount(stored[name] - before[name]);
+		(after[name] ?? 0) + converter.convertAmount((stored[name] ?? 0) - (before[name] ?? 0));
 	const income = convertTotal('income');
 	const adjustments = convertTotal('adjustments');
 	const fixed = convertTotal('fixed');
@@ -88,6 +88,7 @@ function convertTotals(
 	return {
 		income,
 		adjustments,
+		corrections: convertTotal('corrections') || undefined,
 		fixed,
 		savedToVault,
 		spent,

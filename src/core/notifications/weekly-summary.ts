@@ -2,7 +2,7 @@
  * Monday's summary of the seven complete days before it. Its text is fixed when it is scheduled,
  * so it is read from a copy of the ledger that is opened on that Monday with no further entries.
  */
-import { advanceToDay } from '../budget/advance';
+import { advanceToDay, getLastReachableDay } from '../budget/advance';
 import { recordAppOpened } from '../budget/not-logged';
 import { buildPeriodBudget } from '../budget/pool';
 import { listDayResults, type DayResult } from '../budget/totals';
@@ -70,7 +70,8 @@ export function projectWeeklySummaries(
 	context: ChangeContext
 ): WeeklySummary[] {
 	const { currentDay } = ledger.head;
-	return listDays({ firstDay: currentDay, lastDay: addDays(currentDay, DAYS_PER_WEEK) })
+	const lastDay = getLastReachableDay(ledger, addDays(currentDay, DAYS_PER_WEEK));
+	return listDays({ firstDay: currentDay, lastDay })
 		.filter((day) => getWeekday(day) === MONDAY)
 		.map((day) => recordAppOpened(advanceToDay(ledger, day, context)))
 		.flatMap((projected) => summarizePastWeek(projected, rates) ?? []);

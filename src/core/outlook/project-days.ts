@@ -2,7 +2,7 @@
  * The coming days' figures, read from a copy of the ledger that is advanced like the real one:
  * with a pool of 2100.00 and 40.00 spent on 1 June, the 2nd has 71.03 and the 3rd has 73.57.
  */
-import { advanceToDay } from '../budget/advance';
+import { advanceToDay, getLastReachableDay } from '../budget/advance';
 import { buildPeriodBudget, getSpentOnDay } from '../budget/pool';
 import { getTodayFigures } from '../budget/today';
 import { addDays, intersectRanges, type Day } from '../calendar';
@@ -22,14 +22,15 @@ function createProjectionContext(day: Day): ChangeContext {
 	};
 }
 
-/** Returns the current day and the days after it, or no day while no fund exists. */
+/** Returns the current day and the days after it, up to the first day that has no fund. */
 export function projectDays(ledger: Ledger): OutlookDay[] {
 	if (!getTodayFigures(ledger)) return [];
 	const { currentDay } = ledger.head;
-	const range = { firstDay: currentDay, lastDay: addDays(currentDay, DAYS_AHEAD) };
-	const projected = advanceToDay(ledger, range.lastDay, createProjectionContext(range.lastDay));
+	const lastDay = getLastReachableDay(ledger, addDays(currentDay, DAYS_AHEAD));
+	const range = { firstDay: currentDay, lastDay };
+	const projected = advanceToDay(ledger, lastDay, createProjectionContext(lastDay));
 
-	return projected.head.periods.flatMap((period) => {
+	const fundedDays = projected.head.periods.flatMap((period) => {
 		const records = listRecords(projected, 'dayRecords', intersectRanges(range, period));
 		if (records.length === 0) return [];
 		const budget = buildPeriodBudget(projected, period);
@@ -39,4 +40,5 @@ export function projectDays(ledger: Ledger): OutlookDay[] {
 			spent: getSpentOnDay(budget, record.day),
 		}));
 	});
+	return fundedDays.filter(({ day }, index) => day === addDays(currentDay, index));
 }

@@ -90,6 +90,8 @@ export const unratedPostingSchema = z.object({
 export const periodTotalsSchema = z.object({
 	income: signedMinorSchema,
 	adjustments: signedMinorSchema,
+	/** The part of `adjustments` that corrected a balance or the leftover. Absent when zero. */
+	corrections: signedMinorSchema.optional(),
 	fixed: signedMinorSchema,
 	savedToVault: signedMinorSchema,
 	spent: signedMinorSchema,
@@ -105,13 +107,15 @@ export const periodSchema = z.object({
 	firstDay: daySchema,
 	lastDay: daySchema,
 	state: z.enum(['open', 'closed']),
-	/** The period's first fund, with the recurring income and fixed costs that it was built on. */
+	/** The period's first fund, with the sums that it was built on. */
 	plan: z
 		.object({
 			day: daySchema,
 			fund: signedMinorSchema,
 			income: signedMinorSchema,
 			fixed: signedMinorSchema,
+			/** Absent when zero. */
+			adjustments: signedMinorSchema.optional(),
 		})
 		.optional(),
 	/** Shares set aside for later bills. Fixed when the period ends, derived until then. */

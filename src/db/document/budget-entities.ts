@@ -84,10 +84,11 @@ export function decodeUnratedPosting(json: unknown): UnratedPosting {
 }
 
 const PERIOD_AMOUNT_KEYS = ['reservedMain', 'releasedMain'] as const;
-const PLAN_AMOUNT_KEYS = ['fund', 'income', 'fixed'] as const;
+const PLAN_AMOUNT_KEYS = ['fund', 'income', 'fixed', 'adjustments'] as const;
 const TOTALS_AMOUNT_KEYS = [
 	'income',
 	'adjustments',
+	'corrections',
 	'fixed',
 	'savedToVault',
 	'spent',
@@ -99,12 +100,18 @@ const periodEntitySchema = periodSchema.extend({
 	releasedMain: signedAmountSchema.optional(),
 	plan: periodSchema.shape.plan
 		.unwrap()
-		.extend({ fund: signedAmountSchema, income: signedAmountSchema, fixed: signedAmountSchema })
+		.extend({
+			fund: signedAmountSchema,
+			income: signedAmountSchema,
+			fixed: signedAmountSchema,
+			adjustments: signedAmountSchema.optional(),
+		})
 		.optional(),
 	totals: periodTotalsSchema
 		.extend({
 			income: signedAmountSchema,
 			adjustments: signedAmountSchema,
+			corrections: signedAmountSchema.optional(),
 			fixed: signedAmountSchema,
 			savedToVault: signedAmountSchema,
 			spent: signedAmountSchema,

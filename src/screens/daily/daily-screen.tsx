@@ -71,7 +71,7 @@ function DailyContent({ today, entries, head }: DailyData & { head: Head }): Rea
 				<LinkRow
 					icon={ChartColumn}
 					title={t('breakdown.title')}
-					value={t('daily.daysLeft', { count: today.figures.daysLeft })}
+					value={t('daily.daysLeft', { count: today.figures.currentDaysLeft })}
 					onPress={() => router.navigate('/breakdown')}
 				/>
 			)}

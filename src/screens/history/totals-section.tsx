@@ -36,7 +36,16 @@ export function TotalsSection({
 				/>
 			)}
 			<Row variant="total" title={t('history.budget')} value={formatMain(totals.budget)} />
-			<Row title={t('history.spent')} value={formatMain(-totals.spent)} />
+			<Row
+				testID="month-spent"
+				title={t('history.spent')}
+				subtitle={
+					totals.notLoggedSpent > 0
+						? t('history.notLoggedSpent', { amount: formatMain(totals.notLoggedSpent) })
+						: undefined
+				}
+				value={formatMain(-totals.spent)}
+			/>
 			{totals.savedToVault !== 0 && (
 				<Row
 					title={t('breakdown.parts.deposits')}

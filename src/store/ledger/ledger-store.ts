@@ -8,6 +8,7 @@ import { runChange } from '@/core/budget/run-change';
 import { getTodayFigures } from '@/core/budget/today';
 import { getLocalTime } from '@/core/calendar';
 import type { ChangeContext, Ledger, LedgerChange } from '@/core/ledger/ledger';
+import { RuleError } from '@/core/rule-error';
 import { createLedgerDatabase, type LedgerDatabase } from '@/db/ledger-database';
 import type { Services } from '@/services/services';
 
@@ -78,7 +79,12 @@ export function createLedgerStore(
 			: (ledger) => ledger;
 		const ledger = await readLedger((current) =>
 			runChange(current, change, context, inbox?.apply)
-		);
+		).catch((error: unknown) => {
+			// The date has reached a month that was damaged while it lay ahead.
+			if (error instanceof RuleError && error.code === 'monthDamaged')
+				store.setState({ ...NO_LEDGER, status: 'damaged' });
+			throw error;
+		});
 		try {
 			await saveLedger(ledger);
 			await inbox?.onSaved();

@@ -11,6 +11,7 @@ import { Scenario } from '../../../../test/scenario';
 import { deleteRecurringItem } from '../../recurring/items';
 import { getVaultBalance } from '../../vault/movements';
 import { getCurrentPeriod, listPeriodsToClose } from '../periods';
+import { getCurrentBalance } from '../stated-balance';
 
 const DAYS_BEYOND_LONGEST_SPREAD = 830;
 
@@ -35,12 +36,12 @@ function runCommands(salaryDay, commands) {
 	return { scenario, model };
 }
 
-function sumPoolsAndVault({ head, figures }) {
+function sumPoolsAndVault({ head, ledger }) {
 	const leftovers = listPeriodsToClose(head).reduce(
 		(total, period) => total + period.totals!.leftover,
 		0
 	);
-	return figures.balance + leftovers + getVaultBalance(head.vault);
+	return getCurrentBalance(ledger) + leftovers + getVaultBalance(head.vault);
 }
 
 test('at a period’s end, the pool, unclosed leftovers and vault equal a running balance', () => {

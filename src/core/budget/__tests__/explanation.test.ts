@@ -1,6 +1,7 @@
 import { Scenario } from '../../../../test/scenario';
 import { saveVaultMovement } from '../../vault/movements';
 import { explainToday } from '../explanation';
+import { changePayDay } from '../pay-day';
 import { correctBalance } from '../stated-balance';
 
 function getExplanation(scenario, isEvening = false) {
@@ -80,4 +81,38 @@ test('a negative pool says how much is short until when', () => {
 test('a change that leaves less than today’s fund says so', () => {
 	const scenario = new Scenario().openOn('2027-06-02').saveItem('Car', { amount: 2080_00 });
 	expect(getExplanation(scenario)).toEqual({ type: 'lowBalance', lastDay: '2027-06-30' });
+});
+
+test('days that were not logged are not named as lower spending', () => {
+	expect(getExplanation(createDayOnPlan().openOn('2027-06-20'))).toMatchObject({
+		type: 'abovePlan',
+		cause: 'notLogged',
+	});
+});
+
+test('a balance stated after days that were not logged confirms lower spending', () => {
+	const scenario = createDayOnPlan()
+		.openOn('2027-06-20')
+		.applyChange((ledger, context) => correctBalance(ledger, 900_00, context));
+	expect(getExplanation(scenario.openOn('2027-06-21'))).toMatchObject({
+		type: 'abovePlan',
+		cause: 'spending',
+	});
+});
+
+test.each([
+	['belowPlan', 20],
+	['abovePlan', 10],
+])('the fund is %s because of pay day moving from 15 to %d', (type, payDay) => {
+	const scenario = new Scenario({ payDay: 15 }, '2027-06-15');
+	scenario.saveEntry(70_00);
+	scenario.applyChange((ledger) => changePayDay(ledger, payDay));
+	expect(getExplanation(scenario.openOn('2027-06-16'))).toMatchObject({ type, cause: 'payDay' });
+});
+
+test('a new bill that outweighs a pay-day change is named', () => {
+	const scenario = createDayOnPlan()
+		.applyChange((ledger) => changePayDay(ledger, 2))
+		.saveItem('Car', { amount: 1000_00, schedule: { frequency: 'monthly', dayOfMonth: 20 } });
+	expect(getExplanation(scenario.openOn('2027-06-02'))).toMatchObject({ cause: 'bills' });
 });

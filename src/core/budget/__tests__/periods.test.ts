@@ -108,3 +108,9 @@ test('every period has exactly one salary, however the pay day changes', () => {
 		)
 	);
 });
+
+test('a new pay day changes the days left at once, but not the frozen divisor', () => {
+	const scenario = new Scenario().openOn('2027-06-02');
+	scenario.applyChange((ledger) => changePayDay(ledger, 3));
+	expect(scenario.figures).toMatchObject({ currentDaysLeft: 31, daysLeft: 29 });
+});

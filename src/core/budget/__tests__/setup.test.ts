@@ -88,6 +88,13 @@ describe('without income or a starting balance', () => {
 		expect(scenario.figures).toMatchObject({ fund: 50_00, pendingChange: 0 });
 	});
 
+	test('a balance stated after the first one-off income replaces it in the fund', () => {
+		const scenario = createScenario();
+		scenario.saveEntry(1000_00, { kind: 'income' });
+		scenario.applyChange((ledger, context) => correctBalance(ledger, 400_00, context));
+		expect(scenario.figures.fund).toBe(20_00);
+	});
+
 	test('a stated balance creates the fund at once', () => {
 		expect(
 			createScenario().applyChange((ledger, context) =>

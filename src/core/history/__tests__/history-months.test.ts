@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { Scenario } from '../../../../test/scenario';
 import { closePeriod } from '../../budget/close';
 import { changePayDay } from '../../budget/pay-day';
+import { correctBalance } from '../../budget/stated-balance';
 import { addDays, getEarlierDay, isDayInRange, type Day } from '../../calendar';
 import { getMonthRecords } from '../../ledger/ledger';
 import { saveVaultMovement } from '../../vault/movements';
@@ -135,5 +136,43 @@ describe('before set-up', () => {
 				}
 			)
 		);
+	});
+});
+
+describe('corrections', () => {
+	function correctJune(...balances: number[]) {
+		const scenario = new Scenario().openOn('2027-06-11');
+		for (const balance of balances)
+			scenario.applyChange((ledger, context) => correctBalance(ledger, balance, context));
+		return findMonth(scenario, '2027-06')?.totals;
+	}
+
+	test('closing with nothing really left counts the budget as spent', () => {
+		const input = { periodId: '2027-06', destination: 'none', actualLeftover: 0 } as const;
+		const scenario = new Scenario()
+			.openOn('2027-07-01')
+			.applyChange((ledger, context) => closePeriod(ledger, input, context));
+
+		expect(findMonth(scenario, '2027-06')?.totals).toMatchObject({
+			budget: 2100_00,
+			adjustments: 0,
+			spent: 2100_00,
+			notLoggedSpent: 2100_00,
+			saved: 0,
+		});
+	});
+
+	test('an upward correction raises the budget', () => {
+		expect(correctJune(2200_00)).toMatchObject({ budget: 2200_00, spent: 0 });
+	});
+
+	test('several corrections count by their sum', () => {
+		expect(correctJune(140_00, 1400_00)).toMatchObject({ budget: 2100_00, spent: 700_00 });
+	});
+
+	test('a starting balance is not spending', () => {
+		const scenario = new Scenario({ balance: 500_00 }, '2027-06-21');
+
+		expect(findMonth(scenario, '2027-06')?.totals).toMatchObject({ budget: 500_00, spent: 0 });
 	});
 });

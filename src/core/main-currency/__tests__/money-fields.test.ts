@@ -26,10 +26,12 @@ const MULTIPLIED_FIELDS = [
 	'head.periods.*.plan.fund',
 	'head.periods.*.plan.income',
 	'head.periods.*.plan.fixed',
+	'head.periods.*.plan.adjustments',
 	'head.periods.*.reservedMain',
 	'head.periods.*.releasedMain',
 	'head.periods.*.totals.income',
 	'head.periods.*.totals.adjustments',
+	'head.periods.*.totals.corrections',
 	'head.periods.*.totals.fixed',
 	'head.periods.*.totals.savedToVault',
 	'head.periods.*.totals.spent',
@@ -127,8 +129,12 @@ function createPopulatedLedger(): Ledger {
 		includeInRunway: true,
 		lastQuote: { price: '200', currency: 'EUR', asOf: '2027-06-01T10:00:00Z', source: 'Feed' },
 	} as const;
+	const periods = head.periods.map((period) => ({
+		...period,
+		plan: { ...period.plan!, adjustments: 50_00 },
+	}));
 	return updateMonth(
-		updateHead(ledger, { portfolio: { ...head.portfolio, assets: [asset] } }),
+		updateHead(ledger, { periods, portfolio: { ...head.portfolio, assets: [asset] } }),
 		'2027-06',
 		() => ({
 			snapshots: { asset: { '2027-06-01': 2000_00 } },

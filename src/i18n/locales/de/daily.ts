@@ -34,6 +34,8 @@ export const dailyMessages: Translation<typeof english> = {
 			income: '{{amount}} über Plan: Du hattest zusätzliche Einnahmen.',
 			deposit: '{{amount}} über Plan: Es ging weniger in den Tresor.',
 			adjustment: '{{amount}} über Plan: Dein Saldo wurde nach oben angepasst.',
+			notLogged: '{{amount}} über Plan: Einige Tage wurden nicht erfasst.',
+			payDay: '{{amount}} über Plan: Dein Zahltag hat sich geändert.',
 		},
 		belowPlan: {
 			spending: '{{amount}} unter Plan: Du hast bisher mehr ausgegeben.',
@@ -41,6 +43,8 @@ export const dailyMessages: Translation<typeof english> = {
 			income: '{{amount}} unter Plan: Deine Einnahmen sind gesunken.',
 			deposit: '{{amount}} unter Plan: Du hast in den Tresor eingezahlt.',
 			adjustment: '{{amount}} unter Plan: Dein Saldo wurde nach unten angepasst.',
+			notLogged: '{{amount}} unter Plan: Einige Tage wurden nicht erfasst.',
+			payDay: '{{amount}} unter Plan: Dein Zahltag hat sich geändert.',
 		},
 		lowBalance: 'Nach den heutigen Änderungen bleiben nur {{amount}} bis {{date}}',
 	},
@@ -59,4 +63,9 @@ export const dailyMessages: Translation<typeof english> = {
 		none: 'Nichts wartet auf einen Kurs.',
 	},
 	allEntries: 'Alle {{count}} Einträge ansehen',
+	beforeSetup: {
+		action: 'Datum des Handys prüfen',
+		message:
+			'Es zeigt den {{date}}, aber Evenday wurde am {{setupDate}} eingerichtet, deshalb steht der Betrag still. Wenn das Datum stimmt, lösche in den Einstellungen alle Daten und fang neu an.',
+	},
 };

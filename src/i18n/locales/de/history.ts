@@ -99,4 +99,5 @@ export const historyMessages: Translation<typeof english> = {
 			'Schließe zuerst die {{count}} beendeten Monate ab, damit ihre Restbeträge nicht doppelt zählen.',
 	},
 	unknown: 'Unbekannt',
+	notLoggedSpent: 'Davon {{amount}} nicht erfasst',
 };

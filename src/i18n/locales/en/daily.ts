@@ -31,6 +31,8 @@ export const dailyMessages = {
 			income: '{{amount}} above plan: extra income came in.',
 			deposit: '{{amount}} above plan: less went to the vault.',
 			adjustment: '{{amount}} above plan: your balance was adjusted up.',
+			notLogged: '{{amount}} above plan: some days weren’t logged.',
+			payDay: '{{amount}} above plan: your pay day changed.',
 		},
 		belowPlan: {
 			spending: '{{amount}} below plan: you spent more earlier.',
@@ -38,6 +40,8 @@ export const dailyMessages = {
 			income: '{{amount}} below plan: your income went down.',
 			deposit: '{{amount}} below plan: you saved to the vault.',
 			adjustment: '{{amount}} below plan: your balance was adjusted down.',
+			notLogged: '{{amount}} below plan: some days weren’t logged.',
+			payDay: '{{amount}} below plan: your pay day changed.',
 		},
 		lowBalance: 'After today’s changes only {{amount}} is left until {{date}}',
 	},
@@ -56,4 +60,9 @@ export const dailyMessages = {
 		none: 'Nothing is waiting for a rate.',
 	},
 	allEntries: 'See all {{count}} entries',
+	beforeSetup: {
+		action: 'Check your phone’s date',
+		message:
+			'It says {{date}}, but Evenday was set up on {{setupDate}}, so the figure is on hold. If the date is right, erase all data in Settings and set up again.',
+	},
 } as const;

@@ -95,4 +95,5 @@ export const historyMessages = {
 			'First close the {{count}} months that have ended, so that their leftovers aren’t counted twice.',
 	},
 	unknown: 'Unknown',
+	notLoggedSpent: 'Includes {{amount}} not logged',
 } as const;

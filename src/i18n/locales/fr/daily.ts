@@ -34,6 +34,8 @@ export const dailyMessages: Translation<typeof english> = {
 			income: '{{amount}} de plus que prévu : un revenu s’est ajouté.',
 			deposit: '{{amount}} de plus que prévu : vous avez moins déposé au coffre.',
 			adjustment: '{{amount}} de plus que prévu : votre solde a été ajusté à la hausse.',
+			notLogged: '{{amount}} de plus que prévu : des jours sont restés sans saisie.',
+			payDay: '{{amount}} de plus que prévu : votre jour de paie a changé.',
 		},
 		belowPlan: {
 			spending: '{{amount}} de moins que prévu : vous avez dépensé davantage.',
@@ -41,6 +43,8 @@ export const dailyMessages: Translation<typeof english> = {
 			income: '{{amount}} de moins que prévu : vos revenus ont baissé.',
 			deposit: '{{amount}} de moins que prévu : vous avez déposé au coffre.',
 			adjustment: '{{amount}} de moins que prévu : votre solde a été ajusté à la baisse.',
+			notLogged: '{{amount}} de moins que prévu : des jours sont restés sans saisie.',
+			payDay: '{{amount}} de moins que prévu : votre jour de paie a changé.',
 		},
 		lowBalance: 'Après les changements du jour, il ne reste que {{amount}} jusqu’au {{date}}',
 	},
@@ -59,4 +63,9 @@ export const dailyMessages: Translation<typeof english> = {
 		none: 'Rien n’attend de taux.',
 	},
 	allEntries: 'Voir les {{count}} opérations',
+	beforeSetup: {
+		action: 'Vérifiez la date du téléphone',
+		message:
+			'Il indique le {{date}}, mais Evenday a été configuré le {{setupDate}}, donc le montant est figé. Si la date est juste, effacez toutes les données dans Réglages et recommencez.',
+	},
 };

@@ -99,4 +99,5 @@ export const historyMessages: Translation<typeof english> = {
 			'Clôturez d’abord les {{count}} mois terminés, pour que leurs reliquats ne comptent pas deux fois.',
 	},
 	unknown: 'Inconnu',
+	notLoggedSpent: 'Dont {{amount}} sans saisie',
 };

@@ -34,6 +34,8 @@ export const dailyMessages: Translation<typeof english> = {
 			income: '{{amount}} sopra il piano: è arrivata un’entrata extra.',
 			deposit: '{{amount}} sopra il piano: hai versato meno in cassaforte.',
 			adjustment: '{{amount}} sopra il piano: il saldo è stato rettificato al rialzo.',
+			notLogged: '{{amount}} sopra il piano: alcuni giorni non sono stati registrati.',
+			payDay: '{{amount}} sopra il piano: il giorno di paga è cambiato.',
 		},
 		belowPlan: {
 			spending: '{{amount}} sotto il piano: finora hai speso di più.',
@@ -41,6 +43,8 @@ export const dailyMessages: Translation<typeof english> = {
 			income: '{{amount}} sotto il piano: le entrate sono scese.',
 			deposit: '{{amount}} sotto il piano: hai versato in cassaforte.',
 			adjustment: '{{amount}} sotto il piano: il saldo è stato rettificato al ribasso.',
+			notLogged: '{{amount}} sotto il piano: alcuni giorni non sono stati registrati.',
+			payDay: '{{amount}} sotto il piano: il giorno di paga è cambiato.',
 		},
 		lowBalance: 'Dopo le modifiche di oggi restano solo {{amount}} fino a fine mese ({{date}})',
 	},
@@ -59,4 +63,9 @@ export const dailyMessages: Translation<typeof english> = {
 		none: 'Niente è in attesa di un cambio.',
 	},
 	allEntries: 'Vedi tutte le voci ({{count}})',
+	beforeSetup: {
+		action: 'Controlla la data del telefono',
+		message:
+			'Indica {{date}}, ma Evenday è stata configurata in data {{setupDate}}, quindi la cifra è ferma. Se la data è giusta, cancella tutti i dati in Impostazioni e ricomincia.',
+	},
 };

@@ -97,4 +97,5 @@ export const historyMessages: Translation<typeof english> = {
 			'Chiudi prima i mesi conclusi ({{count}}), così gli avanzi non contano due volte.',
 	},
 	unknown: 'Non noto',
+	notLoggedSpent: 'Di cui {{amount}} non registrati',
 };

@@ -34,6 +34,8 @@ export const dailyMessages: Translation<typeof english> = {
 			income: '{{amount}} boven plan: er kwamen extra inkomsten binnen.',
 			deposit: '{{amount}} boven plan: er ging minder naar de kluis.',
 			adjustment: '{{amount}} boven plan: je saldo is naar boven bijgesteld.',
+			notLogged: '{{amount}} boven plan: sommige dagen zijn niet bijgehouden.',
+			payDay: '{{amount}} boven plan: je betaaldag is gewijzigd.',
 		},
 		belowPlan: {
 			spending: '{{amount}} onder plan: je gaf eerder meer uit.',
@@ -41,6 +43,8 @@ export const dailyMessages: Translation<typeof english> = {
 			income: '{{amount}} onder plan: je inkomsten zijn gedaald.',
 			deposit: '{{amount}} onder plan: je stortte in de kluis.',
 			adjustment: '{{amount}} onder plan: je saldo is naar beneden bijgesteld.',
+			notLogged: '{{amount}} onder plan: sommige dagen zijn niet bijgehouden.',
+			payDay: '{{amount}} onder plan: je betaaldag is gewijzigd.',
 		},
 		lowBalance: 'Na de wijzigingen van vandaag is er nog maar {{amount}} tot en met {{date}}',
 	},
@@ -59,4 +63,9 @@ export const dailyMessages: Translation<typeof english> = {
 		none: 'Er wacht niets op een koers.',
 	},
 	allEntries: 'Alle {{count}} boekingen bekijken',
+	beforeSetup: {
+		action: 'Controleer de datum van je telefoon',
+		message:
+			'Die staat op {{date}}, maar Evenday is ingesteld op {{setupDate}}, dus het bedrag staat stil. Klopt de datum? Wis dan alle gegevens bij Instellingen en begin opnieuw.',
+	},
 };

@@ -98,4 +98,5 @@ export const historyMessages: Translation<typeof english> = {
 			'Sluit eerst de {{count}} afgelopen maanden af, zodat hun overschot niet dubbel telt.',
 	},
 	unknown: 'Onbekend',
+	notLoggedSpent: 'Waarvan {{amount}} niet bijgehouden',
 };

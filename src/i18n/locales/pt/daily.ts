@@ -34,6 +34,8 @@ export const dailyMessages: Translation<typeof english> = {
 			income: '{{amount}} acima do plano: entrou receita extra.',
 			deposit: '{{amount}} acima do plano: você guardou menos no cofre.',
 			adjustment: '{{amount}} acima do plano: seu saldo foi ajustado para cima.',
+			notLogged: '{{amount}} acima do plano: alguns dias ficaram sem registro.',
+			payDay: '{{amount}} acima do plano: o dia do pagamento mudou.',
 		},
 		belowPlan: {
 			spending: '{{amount}} abaixo do plano: você gastou mais antes.',
@@ -41,6 +43,8 @@ export const dailyMessages: Translation<typeof english> = {
 			income: '{{amount}} abaixo do plano: suas receitas diminuíram.',
 			deposit: '{{amount}} abaixo do plano: você guardou no cofre.',
 			adjustment: '{{amount}} abaixo do plano: seu saldo foi ajustado para baixo.',
+			notLogged: '{{amount}} abaixo do plano: alguns dias ficaram sem registro.',
+			payDay: '{{amount}} abaixo do plano: o dia do pagamento mudou.',
 		},
 		lowBalance: 'Com as mudanças de hoje, restam só {{amount}} até {{date}}',
 	},
@@ -59,4 +63,9 @@ export const dailyMessages: Translation<typeof english> = {
 		none: 'Nada está aguardando um câmbio.',
 	},
 	allEntries: 'Ver os {{count}} lançamentos',
+	beforeSetup: {
+		action: 'Confira a data do celular',
+		message:
+			'Ele mostra {{date}}, mas o Evenday foi configurado em {{setupDate}}, então o valor está parado. Se a data estiver certa, apague todos os dados em Ajustes e configure de novo.',
+	},
 };

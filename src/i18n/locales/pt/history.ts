@@ -97,4 +97,5 @@ export const historyMessages: Translation<typeof english> = {
 			'Feche primeiro os {{count}} meses que terminaram, para as sobras não contarem duas vezes.',
 	},
 	unknown: 'Indefinida',
+	notLoggedSpent: 'Inclui {{amount}} sem registro',
 };

@@ -1,9 +1,12 @@
 import { getTodayFigures } from '@/core/budget/today';
 import { getMonthRecords } from '@/core/ledger/ledger';
+import { projectWeeklySummaries } from '@/core/notifications/weekly-summary';
+import { projectDays } from '@/core/outlook/project-days';
 import { saveTransaction } from '@/core/transactions/save';
 
 import { createMemoryFileStorage } from '../../../../test/storage/memory-file-storage';
 import { createTestServices, launchAppCore } from '../../../../test/test-services';
+import { createChangeContext } from '../ledger-store';
 
 let fileContents;
 let services;
@@ -130,5 +133,32 @@ describe('with a year of records', () => {
 		jest.spyOn(services.files, 'readFile').mockRejectedValue(new Error('EIO'));
 		await relaunchOn('2028-06-20T09:00');
 		expect(app.ledger.getState().status).toBe('unreadable');
+	});
+});
+
+describe('with a damaged future month', () => {
+	beforeEach(async () => {
+		await addExpense(1_00, { day: '2027-07-15' });
+		await relaunchOn('2027-06-20T09:00');
+		await relaunchOn('2027-06-29T09:00');
+		truncateMonthFiles('2027-07');
+	});
+
+	test('a launch in that month reports damage, not a read error', async () => {
+		await relaunchOn('2027-07-01T09:00');
+		expect(app.ledger.getState().status).toBe('damaged');
+	});
+
+	test('the projected days end before that month', async () => {
+		await relaunchOn('2027-06-29T10:00');
+		expect((await app.ledger.readLedger(projectDays)).at(-1).day).toBe('2027-06-30');
+	});
+
+	test('no weekly summary is projected into that month', async () => {
+		await relaunchOn('2027-06-29T10:00');
+		const summaries = await app.ledger.readLedger((ledger) =>
+			projectWeeklySummaries(ledger, undefined, createChangeContext(services))
+		);
+		expect(summaries).toEqual([]);
 	});
 });
