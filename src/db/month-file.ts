@@ -23,7 +23,7 @@ async function readMonthFile(
 /** Ignores a month that has no records. Rejects on a read error, which is not damage. */
 export async function readMonthFiles(
 	files: FileStorage,
-	{ monthFiles }: HeadFile,
+	{ head, monthFiles }: HeadFile,
 	requestedMonths: readonly Month[]
 ): Promise<LoadedMonths> {
 	const months: Record<Month, MonthRecords> = {};
@@ -34,6 +34,8 @@ export async function readMonthFiles(
 			if (records) months[month] = records;
 		})
 	);
-	const damagedMonths = requestedMonths.filter((month) => monthFiles[month] && !months[month]);
+	const damagedMonths = requestedMonths.filter(
+		(month) => head.monthSummaries[month] && !months[month]
+	);
 	return { months, damagedMonths };
 }
