@@ -1,5 +1,6 @@
 /** The preview's entry: the same app as the release, with browser stand-ins for the device. */
 import '@expo/metro-runtime';
+import './preview.css';
 import { registerRootComponent } from 'expo';
 
 import { AppRoot } from '@/screens/shell/app-root';

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListProps, type ListRenderItem } from '@shopify/flash-list';
+import type { FlashListProps, ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactElement } from 'react';
 
 import type { Head } from '@/core/records/head';
@@ -9,9 +9,7 @@ import { useI18n } from '@/i18n/use-i18n';
 
 import { TransactionRow } from './transaction-row';
 import { Band } from './ui/band';
-
-/** With anchoring, a row added at the top would land above the viewport. */
-const SCROLL_ANCHORING = { disabled: true };
+import { VirtualList } from './ui/virtual-list';
 
 type ListItem = DayGroup | Transaction;
 
@@ -65,13 +63,12 @@ export function TransactionList({
 		[head]
 	);
 	return (
-		<FlashList
+		<VirtualList
 			{...listProps}
 			data={items}
 			renderItem={renderItem}
 			keyExtractor={getItemKey}
 			getItemType={getItemType}
-			maintainVisibleContentPosition={SCROLL_ANCHORING}
 		/>
 	);
 }

@@ -17,7 +17,7 @@ export function useFundEffectText(preview: ChangePreview | undefined): string | 
 	const isUnchanged = balance === current?.balance && next.ifAllUsed === current.next.ifAllUsed;
 	if (isUnchanged) return t('common.effect.none');
 	if (balance < 0) return t('common.effect.short', { amount: formatMain(negateAmount(balance)) });
-	// Only a change during set-up moves today's fund.
+	// Only set-up and a period's first income set today's fund.
 	if (fund !== current?.fund) return t('common.effect.today', { amount: formatMain(fund) });
 	if (isLastDay || next.ifAllUsed < 0) {
 		return t('common.effect.leftover', {

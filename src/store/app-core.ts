@@ -3,9 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getLocalTime, type LocalTime } from '@/core/calendar';
 import { createI18n } from '@/i18n/create-i18n';
-import { getFormatter } from '@/i18n/formatter';
 import { getDisplayLocale } from '@/i18n/languages';
-import type { Localizer } from '@/i18n/use-i18n';
+import { createLocalizer, type Localizer } from '@/i18n/use-i18n';
 import type { Services } from '@/services/services';
 
 import { createEntitlementStore, type EntitlementStore } from './entitlement-store';
@@ -58,7 +57,7 @@ export function createAppCore(services: Services): AppCore {
 	return {
 		services,
 		i18n,
-		getLocalizer: () => ({ t: i18n.t, locale: i18n.language, ...getFormatter(i18n.language) }),
+		getLocalizer: () => createLocalizer(i18n.t, i18n.language),
 		localTime: createStore(() => getLocalTime(services.clock.getNow())),
 		ledger,
 		preferences,

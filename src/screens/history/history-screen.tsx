@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { Screen } from '@/components/ui/screen';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { getCurrentPeriod, listPeriodsToClose } from '@/core/budget/periods';
 import { addDays } from '@/core/calendar';
 import type { History } from '@/core/history/history-months';
@@ -32,11 +32,10 @@ function MonthList({ months, lockedMonthCount }: History): ReactElement {
 		</>
 	);
 	return (
-		<FlashList
+		<VirtualList
 			data={months}
 			keyExtractor={({ period }) => period.id}
 			renderItem={({ item }) => <MonthRow month={item} currency={currency} />}
-			maintainVisibleContentPosition={{ disabled: true }}
 			ListHeaderComponent={
 				periodToClose && <CloseMonthNotice period={periodToClose} currency={currency} />
 			}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -6,6 +5,7 @@ import { ChipGroup } from '@/components/forms/chip-group';
 import { Band } from '@/components/ui/band';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Footnote } from '@/components/ui/footnote';
+import { VirtualList } from '@/components/ui/virtual-list';
 import {
 	isRowSelected,
 	ROW_GROUPS,
@@ -69,7 +69,7 @@ export function PreviewList({
 	);
 
 	return (
-		<FlashList
+		<VirtualList
 			data={rows.slice(0, pageCount * PAGE_ROW_COUNT)}
 			keyExtractor={({ entry }) => String(entry.row.rowNumber)}
 			renderItem={({ item }) => (
@@ -82,7 +82,6 @@ export function PreviewList({
 			onEndReached={() => {
 				if (pageCount * PAGE_ROW_COUNT < rows.length) setPageCount(pageCount + 1);
 			}}
-			maintainVisibleContentPosition={{ disabled: true }}
 			ListHeaderComponent={
 				<>
 					{header}

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { Row } from '@/components/ui/row';
+import { VirtualList } from '@/components/ui/virtual-list';
 import type { SkippedRow } from '@/core/csv/statement';
 import { cleanText, truncateText } from '@/core/csv/text-cell';
 import { useI18n } from '@/i18n/use-i18n';
@@ -35,7 +35,7 @@ export function SkippedStep({
 	const { t } = useI18n();
 	return (
 		<StepScreen title={t('import.skippedRows')} onBack={onBack} scrollable={false}>
-			<FlashList
+			<VirtualList
 				data={rows}
 				keyExtractor={({ row }) => String(row.rowNumber)}
 				renderItem={({ item }) => <SkippedRowItem {...item} />}

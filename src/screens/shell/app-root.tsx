@@ -2,11 +2,12 @@ import '@/global.css';
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useState, type ReactElement } from 'react';
-import { I18nextProvider } from 'react-i18next';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { I18nextProvider, useTranslation } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 
 import { AppContext } from '@/hooks/use-app';
+import { createLocalizer, LocalizerContext } from '@/i18n/use-i18n';
 import type { App } from '@/store/app';
 import { FONTS } from '@/theme/fonts';
 import { PALETTES } from '@/theme/palette';
@@ -17,9 +18,15 @@ void SplashScreen.preventAutoHideAsync();
 const routes = require.context('../../../app', true, /\.tsx?$/);
 
 /** Separate from `AppRoot`, because rendering `ExpoRoot` again remounts every screen. */
-function PaletteProvider({ children }: { children: ReactElement }): ReactElement {
+function DisplayProvider({ children }: { children: ReactElement }): ReactElement {
 	const palette = useColorScheme() === 'dark' ? PALETTES.dark : PALETTES.light;
-	return <PaletteContext value={palette}>{children}</PaletteContext>;
+	const { t, i18n } = useTranslation();
+	const localizer = useMemo(() => createLocalizer(t, i18n.language), [t, i18n.language]);
+	return (
+		<PaletteContext value={palette}>
+			<LocalizerContext value={localizer}>{children}</LocalizerContext>
+		</PaletteContext>
+	);
 }
 
 /** What both entry points render. The splash screen stays until records and fonts have loaded. */
@@ -42,9 +49,9 @@ export function AppRoot({ app }: { app: App }): ReactElement | null {
 	return (
 		<AppContext value={app}>
 			<I18nextProvider i18n={app.i18n}>
-				<PaletteProvider>
+				<DisplayProvider>
 					<ExpoRoot context={routes} />
-				</PaletteProvider>
+				</DisplayProvider>
 			</I18nextProvider>
 		</AppContext>
 	);

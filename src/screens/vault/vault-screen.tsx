@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
@@ -7,6 +6,7 @@ import { useMemo, type ReactElement } from 'react';
 import { IconButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { sortByDayDescending } from '@/core/ledger/record-order';
 import { useHead } from '@/hooks/use-ledger';
 import { useI18n } from '@/i18n/use-i18n';
@@ -16,6 +16,9 @@ import { VaultSummary } from './vault-summary';
 
 /** Clears the add button, which rises above the tab bar. */
 const LIST_CONTENT_STYLE = { paddingBottom: 32 };
+
+/** The summary fills most of the first screen, so rows rendered ahead would only delay it. */
+const DRAW_DISTANCE = 60;
 
 export function VaultScreen(): ReactElement {
 	const { t } = useI18n();
@@ -49,8 +52,9 @@ export function VaultScreen(): ReactElement {
 			actions={goalButton}
 			scrollable={false}
 		>
-			<FlashList
+			<VirtualList
 				data={movements}
+				drawDistance={DRAW_DISTANCE}
 				keyExtractor={({ id }) => id}
 				renderItem={({ item }) => (
 					<VaultMovementRow
@@ -67,8 +71,6 @@ export function VaultScreen(): ReactElement {
 				ListHeaderComponent={<VaultSummary head={head} />}
 				ListEmptyComponent={emptyState}
 				contentContainerStyle={LIST_CONTENT_STYLE}
-				// A new first row must not scroll the balance out of view.
-				maintainVisibleContentPosition={{ disabled: true }}
 			/>
 		</Screen>
 	);

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useCallback, useState, type ReactElement } from 'react';
@@ -7,6 +6,7 @@ import { IconButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { Screen } from '@/components/ui/screen';
+import { VirtualList } from '@/components/ui/virtual-list';
 import type { Head } from '@/core/records/head';
 import type { Wallet } from '@/core/records/holdings';
 import {
@@ -46,7 +46,7 @@ function WalletRecordList({ head, wallet }: { head: Head; wallet: Wallet }): Rea
 	}
 
 	return (
-		<FlashList
+		<VirtualList
 			data={query.data}
 			keyExtractor={({ id }) => id}
 			renderItem={({ item }) => (
@@ -63,8 +63,6 @@ function WalletRecordList({ head, wallet }: { head: Head; wallet: Wallet }): Rea
 				isPageMissing ? null : <EmptyState message={t('wallets.noMovements')} />
 			}
 			ListFooterComponent={isPageMissing ? <QueryFallback query={query} /> : null}
-			// A new first row must not scroll the balance out of view.
-			maintainVisibleContentPosition={{ disabled: true }}
 		/>
 	);
 }
