@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
 import { SAMPLE_PRESETS } from '../dev/samples/sample-ledger';
+import { DATA_MODEL_FIELDS } from '../test/storage/data-model-fields';
 import { loadSample, openApp, simulatePurchaseEvent } from './support/actions';
 import {
 	chooseRestoreFile,
@@ -10,25 +11,6 @@ import {
 	reinstallAndOpenRestore,
 } from './support/backup-actions';
 import { expect, test } from './support/fixtures';
-
-const FIELDS_BY_ENTITY = {
-	settings:
-		'mainCurrency language periodStartDay notifyMorning notifyWeekly notifyOver backupEnabled firstInstallVersion installDate',
-	categories: 'id name icon archived lastUsedAt',
-	transactions:
-		'id kind amount currency rateToMain amountMain categoryId walletId note occurredAt recurringId createdAt',
-	recurring: 'id kind amount currency categoryId dayOfMonth active lastAppliedPeriod',
-	wallets: 'id name currency balance costBasisMain',
-	walletMovements: 'id walletId type sentMain received occurredAt',
-	vault: 'currency balance goalAmount targetDate',
-	vaultMovements: 'id type amountVault amountMain rate occurredAt',
-	assets: 'id type symbol name quantity manualValue currency includeInRunway lastPrice lastPriceAt',
-	snapshots: 'date assetId valueMain',
-	dayRecords: 'date fundFrozen spent status',
-	periods: 'id income fixed savedToVault state leftover',
-	entitlement: 'premium source trialEndsAt checkedAt',
-	portfolioPrefs: 'displayCurrency',
-};
 
 async function exportAsPremiumUser(page: Page, format: 'json' | 'csv') {
 	await simulatePurchaseEvent(page, 'purchase');
@@ -49,7 +31,7 @@ test('check 12: a premium user’s JSON export contains every entity of the data
 }) => {
 	const document = JSON.parse(await exportAsPremiumUser(page, 'json'));
 
-	for (const [entity, fields] of Object.entries(FIELDS_BY_ENTITY)) {
+	for (const [entity, fields] of Object.entries(DATA_MODEL_FIELDS)) {
 		const [record] = [document[entity]].flat();
 		expect(Object.keys(record), entity).toEqual(expect.arrayContaining(fields.split(' ')));
 	}

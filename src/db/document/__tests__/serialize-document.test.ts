@@ -1,3 +1,4 @@
+import { DATA_MODEL_FIELDS } from '../../../../test/storage/data-model-fields';
 import { openSampleRecords } from '../../../../test/storage/format-v1-sample';
 import {
 	createLedgerReader,
@@ -6,25 +7,6 @@ import {
 } from '../../../../test/storage/test-documents';
 import { addExpense, createTenYearLedger } from '../../../../test/storage/test-ledgers';
 import { serializeDocument } from '../serialize-document';
-
-const DATA_MODEL_FIELDS = {
-	settings:
-		'mainCurrency language periodStartDay notifyMorning notifyWeekly notifyOver backupEnabled firstInstallVersion installDate',
-	categories: 'id name icon archived lastUsedAt',
-	transactions:
-		'id kind amount currency rateToMain amountMain categoryId walletId note occurredAt recurringId createdAt',
-	recurring: 'id kind amount currency categoryId dayOfMonth active lastAppliedPeriod',
-	wallets: 'id name currency balance costBasisMain',
-	walletMovements: 'id walletId type sentMain received occurredAt',
-	vault: 'currency balance goalAmount targetDate',
-	vaultMovements: 'id type amountVault amountMain rate occurredAt',
-	assets: 'id type symbol name quantity manualValue currency includeInRunway lastPrice lastPriceAt',
-	snapshots: 'date assetId valueMain',
-	dayRecords: 'date fundFrozen spent status',
-	periods: 'id income fixed savedToVault state leftover',
-	entitlement: 'premium source trialEndsAt checkedAt',
-	portfolioPrefs: 'displayCurrency',
-};
 
 async function exportSample() {
 	const { ledger } = await openSampleRecords();
