@@ -1,5 +1,5 @@
 import { getLaterDay, type Day } from '../calendar';
-import { getMonthRecords, listStoredMonths, type Ledger } from '../ledger/ledger';
+import { getMonthRecords, listMonthsWithTransactions, type Ledger } from '../ledger/ledger';
 import type { Head } from '../records/head';
 
 /** What a restore conflict shows of each side. `lastDay` is the date of the latest entry. */
@@ -15,9 +15,7 @@ export function countEntries(head: Head): number {
 /** Reads only the latest month that has entries. */
 export function summarizeEntries(ledger: Ledger): EntrySummary {
 	const { head } = ledger;
-	const lastMonth = listStoredMonths(head).findLast(
-		(month) => head.monthSummaries[month]?.transactionCount
-	);
+	const lastMonth = listMonthsWithTransactions(head).at(-1);
 	const days = lastMonth
 		? getMonthRecords(ledger, lastMonth).transactions.map(({ day }) => day)
 		: [];

@@ -4,7 +4,7 @@
  */
 import { isDayInRange, type Day } from '../calendar';
 import { listRecords, type Ledger } from '../ledger/ledger';
-import { checkMinor, sumAmounts, type Minor } from '../money';
+import { negateAmount, sumAmounts, type Minor } from '../money';
 import type { Period } from '../records/budget';
 import type { VaultMovement } from '../records/holdings';
 import type { Transaction, WalletMovement } from '../records/month';
@@ -67,12 +67,12 @@ export function countsAgainstDay(transaction: Transaction): boolean {
 /** Returns the amount for an expense, its negative for a refund, and zero for income. */
 export function getNetSpending({ kind, amountMain }: Transaction): Minor {
 	if (kind === 'income') return 0;
-	return kind === 'expense' ? amountMain : checkMinor(-amountMain);
+	return kind === 'expense' ? amountMain : negateAmount(amountMain);
 }
 
 export function getWalletMovementPoolEffect(movement: WalletMovement): Minor {
 	if (!movement.affectsBudget) return 0;
-	return movement.type === 'transferOut' ? movement.costMain : checkMinor(-movement.costMain);
+	return movement.type === 'transferOut' ? movement.costMain : negateAmount(movement.costMain);
 }
 
 export function isChargedToPool(movement: VaultMovement): boolean {

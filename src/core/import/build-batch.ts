@@ -3,12 +3,12 @@ import { getMonthOfDay, type Month } from '../calendar';
 import { convertEntry } from '../conversion';
 import { visitInChunks, type ProgressReporter } from '../csv/progress';
 import type { ExportDetails, StatementEntry } from '../csv/statement';
+import { appendToGroup } from '../groups';
 import type { Currency, DecimalString } from '../money';
 import type { Category } from '../records/budget';
 import type { Head } from '../records/head';
 import type { Transaction } from '../records/month';
 import { createCategoryFinder } from './category-names';
-import { appendToGroup } from './groups';
 import { getImportKey } from './match-entries';
 import { isEntryHistoryOnly } from './plan-import';
 

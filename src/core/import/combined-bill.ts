@@ -6,10 +6,10 @@ import { getPeriodOfDay } from '../budget/periods';
 import { listDays, type Day } from '../calendar';
 import type { ProgressReporter } from '../csv/progress';
 import type { StatementEntry } from '../csv/statement';
+import { appendToGroup } from '../groups';
 import { sumAmounts, type Minor } from '../money';
 import type { Head } from '../records/head';
 import { normalizeText } from '../text';
-import { appendToGroup } from './groups';
 import type { MatchCandidate } from './match-candidates';
 
 export type CombinedBill = Omit<MatchCandidate, 'type'> & { type: 'billPart' };

@@ -5,9 +5,9 @@
 import { addDays, getMonthOfDay } from '../calendar';
 import { scaleProgress, visitInChunks, type ProgressReporter } from '../csv/progress';
 import type { StatementEntry } from '../csv/statement';
+import { appendToGroup } from '../groups';
 import type { Currency, Minor } from '../money';
 import { normalizeText } from '../text';
-import { appendToGroup } from './groups';
 import type { MatchCandidate, MatchType } from './match-candidates';
 
 /** An entry and a candidate match if they share a key and `accepts`, where present, agrees. */

@@ -44,6 +44,11 @@ export function listStoredMonths(head: Head): Month[] {
 	return Object.keys(head.monthSummaries).sort();
 }
 
+/** Oldest first. */
+export function listMonthsWithTransactions(head: Head): Month[] {
+	return listStoredMonths(head).filter((month) => head.monthSummaries[month]?.transactionCount);
+}
+
 export function isMonthDamaged(ledger: Ledger, month: Month): boolean {
 	return ledger.damagedMonths?.includes(month) ?? false;
 }

@@ -15,7 +15,7 @@ import {
 	type ExactValue,
 } from './valuation';
 
-const VAULT_HOLDING_ID = 'vault';
+export const VAULT_HOLDING_ID = 'vault';
 
 export type Inclusion = { isInNetWorth: boolean; isInRunway: boolean };
 

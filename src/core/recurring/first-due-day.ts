@@ -10,7 +10,13 @@ import {
 } from '../calendar';
 import type { Frequency, RecurringItem } from '../records/budget';
 import type { Head } from '../records/head';
-import { getDueDayFrom, getMonthlyDueDayFrom, shiftDueDay, type Cadence } from './schedule';
+import {
+	getDueDayFrom,
+	getMonthlyDueDayFrom,
+	isPostedSince,
+	shiftDueDay,
+	type Cadence,
+} from './schedule';
 
 export type Schedule =
 	| { frequency: 'monthly'; dayOfMonth: number }
@@ -51,8 +57,7 @@ export function hasPassedDueDay(head: Head, schedule: Schedule): boolean {
 /** Moves a monthly item within the period of its next due date, so no period gains or loses one. */
 function moveMonthlyDueDay(head: Head, item: RecurringItem, dayOfMonth: number): Day {
 	const period = getPeriodOfDay(head, item.nextDueDay);
-	const isSecondInStretchedPeriod =
-		item.lastPostedDay !== undefined && item.lastPostedDay >= period.firstDay;
+	const isSecondInStretchedPeriod = isPostedSince(item, period.firstDay);
 	return isSecondInStretchedPeriod
 		? getDayInMonth(getMonthOfDay(item.nextDueDay), dayOfMonth)
 		: getMonthlyDueDayFrom(dayOfMonth, period.firstDay);
@@ -67,8 +72,7 @@ export function getRescheduledDueDay(head: Head, item: RecurringItem, schedule: 
 	}
 	if (item.frequency === 'monthly') return moveMonthlyDueDay(head, item, schedule.dayOfMonth);
 	const period = getCurrentPeriod(head);
-	const isPostedInPeriod =
-		item.lastPostedDay !== undefined && item.lastPostedDay >= period.firstDay;
+	const isPostedInPeriod = isPostedSince(item, period.firstDay);
 	return getMonthlyDueDayFrom(
 		schedule.dayOfMonth,
 		isPostedInPeriod ? addDays(period.lastDay, 1) : head.currentDay

@@ -10,7 +10,7 @@ import { getEqualShare, sumAmounts, type Minor } from '../money';
 import type { Period, RecurringItem } from '../records/budget';
 import type { Head } from '../records/head';
 import { getItemAmountMain } from './item-amount';
-import { INTERVALS } from './schedule';
+import { INTERVALS, isPostedSince } from './schedule';
 
 export function isReservedBill(item: Pick<RecurringItem, 'kind' | 'frequency'>): boolean {
 	return (
@@ -26,8 +26,7 @@ export function getReserveShare(
 ): Minor | undefined {
 	if (!item.active || !isReservedBill(item)) return undefined;
 	const amountMain = getItemAmountMain(head, item);
-	const isPostedInPeriod =
-		item.lastPostedDay !== undefined && item.lastPostedDay >= period.firstDay;
+	const isPostedInPeriod = isPostedSince(item, period.firstDay);
 	if (amountMain === undefined || isPostedInPeriod || item.nextDueDay <= period.lastDay) {
 		return undefined;
 	}

@@ -60,6 +60,11 @@ export function listUnpostedDueDays(item: RecurringItem, lastDay: Day): Day[] {
 	return dueDays;
 }
 
+/** Whether the item's latest posting is dated on or after `day`. */
+export function isPostedSince({ lastPostedDay }: RecurringItem, day: Day): boolean {
+	return lastPostedDay !== undefined && lastPostedDay >= day;
+}
+
 export function sortByDueDay(items: readonly RecurringItem[]): RecurringItem[] {
 	return [...items].sort((left, right) => left.nextDueDay.localeCompare(right.nextDueDay));
 }

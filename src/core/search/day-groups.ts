@@ -1,6 +1,7 @@
 /** A day's total is that of its listed rows: 19.60 spent and 4.00 refunded is 15.60. */
 import { getNetSpending } from '../budget/pool';
 import type { Day } from '../calendar';
+import { appendToGroup } from '../groups';
 import { sumAmounts, type Minor } from '../money';
 import type { Transaction } from '../records/month';
 
@@ -15,9 +16,7 @@ export type DayGroup = {
 export function groupByDay(transactions: readonly Transaction[]): DayGroup[] {
 	const transactionsByDay = new Map<Day, Transaction[]>();
 	for (const transaction of transactions) {
-		const group = transactionsByDay.get(transaction.day);
-		if (group) group.push(transaction);
-		else transactionsByDay.set(transaction.day, [transaction]);
+		appendToGroup(transactionsByDay, transaction.day, transaction);
 	}
 	return [...transactionsByDay].map(([day, group]) => ({
 		day,

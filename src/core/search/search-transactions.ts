@@ -1,7 +1,6 @@
 /** Searches month by month, latest first, so that a page of hits loads only the months it spans. */
 import { getMonthOfDay, type Day, type Month } from '../calendar';
-import { getMonthRecords, listStoredMonths, type Ledger } from '../ledger/ledger';
-import type { Head } from '../records/head';
+import { getMonthRecords, listMonthsWithTransactions, type Ledger } from '../ledger/ledger';
 import type { Transaction } from '../records/month';
 import type { SearchFilter } from './search-filter';
 import { searchMonth } from './search-month';
@@ -16,11 +15,6 @@ export type SearchResult = {
 	/** Latest first. Empty once all visible history has been searched. */
 	remainingMonths: Month[];
 };
-
-/** Oldest first. */
-function listMonthsWithTransactions(head: Head): Month[] {
-	return listStoredMonths(head).filter((month) => head.monthSummaries[month]?.transactionCount);
-}
 
 export function searchTransactions(
 	ledger: Ledger,

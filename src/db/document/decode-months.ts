@@ -1,4 +1,5 @@
 import { getMonthOfDay, type Day, type Month } from '@/core/calendar';
+import { VAULT_HOLDING_ID } from '@/core/portfolio/holdings';
 import type { Head } from '@/core/records/head';
 import type { MonthRecords } from '@/core/records/month';
 
@@ -19,7 +20,7 @@ export async function decodeMonths(
 	head: Head
 ): Promise<Record<Month, MonthRecords>> {
 	const { mainCurrency } = head.settings;
-	const holdings = [...head.portfolio.assets, ...head.wallets, { id: 'vault' }];
+	const holdings = [...head.portfolio.assets, ...head.wallets, { id: VAULT_HOLDING_ID }];
 	const resolveCategory = createReferenceResolver('categoryId', head.categories);
 	const resolveWallet = createReferenceResolver('walletId', head.wallets);
 	const resolveHolding = createReferenceResolver('assetId', holdings);

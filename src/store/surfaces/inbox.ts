@@ -1,4 +1,5 @@
 import type { ChangeContext, Ledger } from '@/core/ledger/ledger';
+import { sortByCreation } from '@/core/ledger/record-order';
 import { parseInboxEntry } from '@/core/outlook/inbox-entry';
 import { saveInboxEntry } from '@/core/outlook/save-inbox-entry';
 import { RuleError } from '@/core/rule-error';
@@ -15,9 +16,7 @@ export async function readInboxBatch({ surfaces }: Services): Promise<InboxBatch
 	const files = await surfaces.readInbox();
 	if (files.length === 0) return undefined;
 
-	const entries = files
-		.flatMap(({ json }) => parseInboxEntry(json) ?? [])
-		.sort((left, right) => Date.parse(left.createdAt) - Date.parse(right.createdAt));
+	const entries = sortByCreation(files.flatMap(({ json }) => parseInboxEntry(json) ?? []));
 	if (entries.length < files.length) {
 		reportBackgroundError(new Error(`Invalid inbox files: ${files.length - entries.length}`));
 	}
