@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { FormFooter } from '@/components/forms/form-footer';
 import { TextField } from '@/components/forms/text-field';
-import { EmptyState } from '@/components/ui/empty-state';
 import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 import type { Category } from '@/core/records/budget';
@@ -13,6 +12,7 @@ import { useI18n } from '@/i18n/use-i18n';
 
 import { IconPicker } from './icon-picker';
 import { useCategoryForm } from './use-category-form';
+import { MissingRecordSheet } from '@/components/missing-record-sheet';
 
 function CategoryForm({ stored }: { stored: Category | undefined }): ReactElement {
 	const { t } = useI18n();
@@ -59,9 +59,5 @@ export function CategorySheet({ id }: { id: string | undefined }): ReactElement 
 	const { categories } = useHead();
 	const [stored] = useState(() => categories.find((category) => category.id === id));
 	if (stored || id === undefined) return <CategoryForm stored={stored} />;
-	return (
-		<Sheet title={t('common.category')}>
-			<EmptyState message={t('errors.recordNotFound')} />
-		</Sheet>
-	);
+	return <MissingRecordSheet title={t('common.category')} />;
 }

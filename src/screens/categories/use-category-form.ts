@@ -11,6 +11,7 @@ import { useAppForm, type AppForm } from '@/hooks/use-app-form';
 import { usePremiumGate } from '@/hooks/use-premium-gate';
 import { getCategoryName } from '@/i18n/labels';
 import { useI18n } from '@/i18n/use-i18n';
+import { useSaveAndClose } from '@/hooks/use-save-and-close';
 
 const DEFAULT_ICON: CategoryIconName = 'shapes';
 
@@ -22,6 +23,7 @@ export function useCategoryForm(stored: Category | undefined): CategoryForm {
 	const { ledger: store, services, toasts } = useApp();
 	const { canAddCategory } = useAllowances();
 	const requirePremium = usePremiumGate();
+const saveAndClose = useSaveAndClose();
 	const [id] = useState(() => stored?.id ?? services.createId());
 
 	function applyInput(ledger: Ledger, input: CategoryInput): Ledger {
@@ -39,13 +41,12 @@ export function useCategoryForm(stored: Category | undefined): CategoryForm {
 		});
 	}
 
-	async function archiveCategory(category: Category): Promise<void> {
-		await store.applyChange((ledger) => setCategoryArchived(ledger, category.id, true));
-		closeScreen();
-		toasts.showToast({
+	function archiveCategory(category: Category): Promise<void> {
+return saveAndClose({
+change: (ledger) => setCategoryArchived(ledger, category.id, true),
+undoChange: (ledger) => setCategoryArchived(ledger, category.id, false),
 			message: t('categories.archived', { name: getCategoryName(category, t) }),
-			onUndo: () =>
-				store.applyChange((ledger) => setCategoryArchived(ledger, category.id, false)),
+			
 		});
 	}
 

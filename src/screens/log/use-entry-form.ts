@@ -23,6 +23,7 @@ import {
 	type EntryDraft,
 	type EntryValues,
 } from './entry-values';
+import { useSaveAndClose } from '@/hooks/use-save-and-close';
 
 export type EntryForm = AppForm<EntryValues> & {
 	suggestedRate: SuggestedRate | undefined;
@@ -40,7 +41,8 @@ export function useEntryForm(
 ): EntryForm {
 	const app = useApp();
 	const { t, formatMoney, formatAmountInput } = useI18n();
-	const { applyChange } = app.ledger;
+	const saveAndClose = useSaveAndClose();
+const { applyChange } = app.ledger;
 	const { mainCurrency } = head.settings;
 
 	function getSuggestedRate(currency: Currency): DecimalString | undefined {
@@ -72,14 +74,14 @@ export function useEntryForm(
 		});
 	}
 
-	async function removeEntry(transaction: Transaction): Promise<void> {
-		await applyChange((ledger) => deleteTransaction(ledger, transaction));
-		closeScreen();
-		app.toasts.showToast({
+	function removeEntry(transaction: Transaction): Promise<void> {
+return saveAndClose({
+change: (ledger) => deleteTransaction(ledger, transaction),
+undoChange: (ledger) => restoreTransaction(ledger, transaction),
 			message: t('log.deleted', {
 				amount: formatMoney(transaction.amount, transaction.currency),
 			}),
-			onUndo: () => applyChange((ledger) => restoreTransaction(ledger, transaction)),
+			
 		});
 	}
 

@@ -9,7 +9,7 @@ import { useI18n } from '@/i18n/use-i18n';
 
 import { AssetSheet } from './asset-sheet';
 import { AutomaticHoldingSheet } from './automatic-holding-sheet';
-import { useRateTable } from './use-rate-table';
+import { useRateTable } from '@/hooks/use-rate-table';
 
 /** Edits the holding `id` or, without an id, adds an asset. */
 export function HoldingSheet({ id }: { id: string | undefined }): ReactElement {

@@ -23,7 +23,7 @@ import { ArchivedAssets } from './archived-assets';
 import { HoldingList } from './holding-list';
 import { NoAssetsState } from './no-assets-state';
 import { TrendSection } from './trend-section';
-import { useRateTable } from './use-rate-table';
+import { useRateTable } from '@/hooks/use-rate-table';
 
 /** Checks on focus and then each minute whether a price refresh is due. */
 function usePriceRefresh(): void {

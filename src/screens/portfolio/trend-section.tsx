@@ -15,7 +15,7 @@ import { useI18n } from '@/i18n/use-i18n';
 import { getHoldingName } from './holding-labels';
 import { RangeSelector } from './range-selector';
 import { TrendReadout, type SelectionState } from './trend-readout';
-import { useRateTable } from './use-rate-table';
+import { useRateTable } from '@/hooks/use-rate-table';
 
 type TrendSectionProps = {
 	head: Head;

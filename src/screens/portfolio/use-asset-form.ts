@@ -18,6 +18,7 @@ import {
 	type AssetDraft,
 	type AssetValues,
 } from './asset-values';
+import { useSaveAndClose } from '@/hooks/use-save-and-close';
 
 export type AssetForm = AppForm<AssetValues> & { archive: () => void };
 
@@ -33,6 +34,7 @@ export function useAssetForm(head: Head, stored: Asset | undefined): AssetForm {
 	const localizer = useI18n();
 	const { t } = localizer;
 	const navigation = useNavigation();
+const saveAndClose = useSaveAndClose();
 	const { canFetchPrices } = useAllowances();
 	const [id] = useState(() => stored?.id ?? app.services.createId());
 
@@ -49,12 +51,12 @@ export function useAssetForm(head: Head, stored: Asset | undefined): AssetForm {
 		closeScreen();
 	}
 
-	async function archiveStoredAsset(): Promise<void> {
-		await applyChange((ledger) => archiveAsset(ledger, id));
-		closeScreen();
-		app.toasts.showToast({
+	function archiveStoredAsset(): Promise<void> {
+return saveAndClose({
+change: (ledger) => archiveAsset(ledger, id),
+undoChange: (ledger) => unarchiveAsset(ledger, id),
 			message: t('portfolio.archive.done'),
-			onUndo: () => applyChange((ledger) => unarchiveAsset(ledger, id)),
+			
 		});
 	}
 

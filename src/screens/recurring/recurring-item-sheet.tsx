@@ -14,7 +14,6 @@ import { SelectRow } from '@/components/forms/select-row';
 import { SwitchRow } from '@/components/forms/switch-row';
 import { TextField } from '@/components/forms/text-field';
 import { IconButton } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
 import { Footnote } from '@/components/ui/footnote';
 import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
@@ -31,6 +30,7 @@ import { isStartUndecided } from './item-values';
 import { ScheduleRows } from './schedule-rows';
 import { useItemForm } from './use-item-form';
 import { useItemPreview } from './use-item-preview';
+import { MissingRecordSheet } from '@/components/missing-record-sheet';
 
 function ReserveRow({ plan, currency }: { plan: ReservePlan; currency: Currency }): ReactElement {
 	const { t, formatMoney } = useI18n();
@@ -192,9 +192,5 @@ export function RecurringItemSheet({ id, kind }: RecurringItemSheetProps): React
 	const [stored] = useState(() => head.recurringItems.find((item) => item.id === id));
 	if (stored || id === undefined)
 		return <ItemFormSheet head={head} stored={stored} defaultKind={kind} />;
-	return (
-		<Sheet title={t('recurring.title')}>
-			<EmptyState message={t('errors.recordNotFound')} />
-		</Sheet>
-	);
+	return <MissingRecordSheet title={t('recurring.title')} />;
 }

@@ -25,6 +25,7 @@ import {
 	type ItemDraft,
 	type ItemValues,
 } from './item-values';
+import { useSaveAndClose } from '@/hooks/use-save-and-close';
 
 export type ItemForm = AppForm<ItemValues> & {
 	suggestedRate: SuggestedRate | undefined;
@@ -54,6 +55,7 @@ export function useItemForm(
 	const { ledger: store, services, toasts } = useApp();
 	const { canAddRecurringItem } = useAllowances();
 	const requirePremium = usePremiumGate();
+const saveAndClose = useSaveAndClose();
 	const { mainCurrency } = head.settings;
 	const [defaultValues] = useState(() =>
 		stored
@@ -101,14 +103,11 @@ export function useItemForm(
 		// The snapshot must describe the item after any due date that has just passed.
 		await store.catchUp();
 		const snapshot = await store.readLedger((ledger) => createDeletionSnapshot(ledger, id));
-		await store.applyChange((ledger) => deleteRecurringItem(ledger, id));
-		closeScreen();
-		toasts.showToast({
+		await saveAndClose({
+change: (ledger) => deleteRecurringItem(ledger, id),
+undoChange: (ledger, context) => restoreRecurringItem(ledger, snapshot, context),
 			message: t('recurring.deleted', { name }),
-			onUndo: () =>
-				store.applyChange((ledger, context) =>
-					restoreRecurringItem(ledger, snapshot, context)
-				),
+			
 		});
 	}
 

@@ -7,7 +7,7 @@ import { getRunway } from '@/core/runway/runway';
 import { useLedgerQuery } from '@/hooks/use-ledger';
 import { useI18n } from '@/i18n/use-i18n';
 
-import { useRateTable } from '../portfolio/use-rate-table';
+import { useRateTable } from '@/hooks/use-rate-table';
 
 /** Daily's runway line. The row is rendered while its months load, so the layout does not shift. */
 export function RunwayRow(): ReactElement {

@@ -10,7 +10,7 @@ import { computeRunway, getRunwayInputs, type RunwayInputs } from '@/core/runway
 import { useLedgerQuery } from '@/hooks/use-ledger';
 import { useI18n } from '@/i18n/use-i18n';
 
-import { useRateTable } from '../portfolio/use-rate-table';
+import { useRateTable } from '@/hooks/use-rate-table';
 import { AverageSection } from './average-section';
 import { IncludedHoldings } from './included-holdings';
 import { RunwayHeadline } from './runway-headline';

@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
 import { ClosedMovementSheet } from '@/components/closed-movement-sheet';
-import { EmptyState } from '@/components/ui/empty-state';
-import { Sheet } from '@/components/ui/sheet';
 import { getEntryRate } from '@/core/market/exchange-rates';
 import type { VaultMovement } from '@/core/records/holdings';
 import { getCatchUpDeposit } from '@/core/vault/goal';
@@ -13,6 +11,7 @@ import { useI18n } from '@/i18n/use-i18n';
 
 import { MovementForm } from './movement-form';
 import { VaultMovementRow } from './movement-row';
+import { MissingRecordSheet } from '@/components/missing-record-sheet';
 
 type NewVaultMovementSheetProps = {
 	type: VaultMovement['type'];
@@ -39,11 +38,7 @@ export function EditVaultMovementSheet({ id }: { id: string }): ReactElement {
 	const [stored] = useState(() => head.vault.movements.find((movement) => movement.id === id));
 
 	if (!stored) {
-		return (
-			<Sheet title={t('common.tabs.vault')}>
-				<EmptyState message={t('errors.recordNotFound')} />
-			</Sheet>
-		);
+		return <MissingRecordSheet title={t('common.tabs.vault')} />;
 	}
 	if (isVaultMovementLocked(head, stored)) {
 		return (

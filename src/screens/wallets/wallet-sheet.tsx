@@ -8,7 +8,6 @@ import { CurrencyRow } from '@/components/forms/currency-picker';
 import { FormFooter } from '@/components/forms/form-footer';
 import { TextField } from '@/components/forms/text-field';
 import { closeScreen } from '@/components/ui/close-screen';
-import { EmptyState } from '@/components/ui/empty-state';
 import { Footnote } from '@/components/ui/footnote';
 import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
@@ -27,6 +26,7 @@ import { useAppForm } from '@/hooks/use-app-form';
 import { useHead } from '@/hooks/use-ledger';
 import { useSaveAndClose } from '@/hooks/use-save-and-close';
 import { useI18n } from '@/i18n/use-i18n';
+import { MissingRecordSheet } from '@/components/missing-record-sheet';
 
 /** Most wallets are foreign, so a new one starts in a currency other than the main one. */
 function getDefaultCurrency({ recentCurrencies, settings }: Head): Currency {
@@ -118,9 +118,5 @@ export function WalletSheet({ id }: { id: string | undefined }): ReactElement {
 	// The wallet as it was on opening, which Undo restores.
 	const [stored] = useState(() => head.wallets.find((wallet) => wallet.id === id));
 	if (id === undefined || stored) return <WalletForm head={head} stored={stored} />;
-	return (
-		<Sheet title={t('wallets.edit')}>
-			<EmptyState message={t('errors.recordNotFound')} />
-		</Sheet>
-	);
+	return <MissingRecordSheet title={t('wallets.edit')} />;
 }

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import type { RatesResponse } from '@/core/market/contract';
-import { useApp } from '@/hooks/use-app';
+import { useApp } from './use-app';
 
 export function useRateTable(): RatesResponse | undefined {
 	return useStore(useApp().rates, (state) => state.table);
