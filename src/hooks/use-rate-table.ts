@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 
 import type { RatesResponse } from '@/core/market/contract';
+
 import { useApp } from './use-app';
 
 export function useRateTable(): RatesResponse | undefined {

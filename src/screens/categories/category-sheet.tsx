@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { FormFooter } from '@/components/forms/form-footer';
 import { TextField } from '@/components/forms/text-field';
+import { MissingRecordSheet } from '@/components/missing-record-sheet';
 import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 import type { Category } from '@/core/records/budget';
@@ -12,7 +13,6 @@ import { useI18n } from '@/i18n/use-i18n';
 
 import { IconPicker } from './icon-picker';
 import { useCategoryForm } from './use-category-form';
-import { MissingRecordSheet } from '@/components/missing-record-sheet';
 
 function CategoryForm({ stored }: { stored: Category | undefined }): ReactElement {
 	const { t } = useI18n();

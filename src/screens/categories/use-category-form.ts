@@ -9,9 +9,9 @@ import { useAllowances } from '@/hooks/use-allowances';
 import { useApp } from '@/hooks/use-app';
 import { useAppForm, type AppForm } from '@/hooks/use-app-form';
 import { usePremiumGate } from '@/hooks/use-premium-gate';
+import { useSaveAndClose } from '@/hooks/use-save-and-close';
 import { getCategoryName } from '@/i18n/labels';
 import { useI18n } from '@/i18n/use-i18n';
-import { useSaveAndClose } from '@/hooks/use-save-and-close';
 
 const DEFAULT_ICON: CategoryIconName = 'shapes';
 
@@ -23,7 +23,7 @@ export function useCategoryForm(stored: Category | undefined): CategoryForm {
 	const { ledger: store, services, toasts } = useApp();
 	const { canAddCategory } = useAllowances();
 	const requirePremium = usePremiumGate();
-const saveAndClose = useSaveAndClose();
+	const saveAndClose = useSaveAndClose();
 	const [id] = useState(() => stored?.id ?? services.createId());
 
 	function applyInput(ledger: Ledger, input: CategoryInput): Ledger {
@@ -42,11 +42,10 @@ const saveAndClose = useSaveAndClose();
 	}
 
 	function archiveCategory(category: Category): Promise<void> {
-return saveAndClose({
-change: (ledger) => setCategoryArchived(ledger, category.id, true),
-undoChange: (ledger) => setCategoryArchived(ledger, category.id, false),
+		return saveAndClose({
+			change: (ledger) => setCategoryArchived(ledger, category.id, true),
+			undoChange: (ledger) => setCategoryArchived(ledger, category.id, false),
 			message: t('categories.archived', { name: getCategoryName(category, t) }),
-			
 		});
 	}
 

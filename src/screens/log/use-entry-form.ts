@@ -13,6 +13,7 @@ import { saveTransaction } from '@/core/transactions/save';
 import { useApp } from '@/hooks/use-app';
 import { useAppForm, type AppForm } from '@/hooks/use-app-form';
 import { useMarketRate } from '@/hooks/use-market-rate';
+import { useSaveAndClose } from '@/hooks/use-save-and-close';
 import { useI18n } from '@/i18n/use-i18n';
 import { requireLedger } from '@/store/ledger/ledger-state';
 
@@ -23,7 +24,6 @@ import {
 	type EntryDraft,
 	type EntryValues,
 } from './entry-values';
-import { useSaveAndClose } from '@/hooks/use-save-and-close';
 
 export type EntryForm = AppForm<EntryValues> & {
 	suggestedRate: SuggestedRate | undefined;
@@ -42,7 +42,7 @@ export function useEntryForm(
 	const app = useApp();
 	const { t, formatMoney, formatAmountInput } = useI18n();
 	const saveAndClose = useSaveAndClose();
-const { applyChange } = app.ledger;
+	const { applyChange } = app.ledger;
 	const { mainCurrency } = head.settings;
 
 	function getSuggestedRate(currency: Currency): DecimalString | undefined {
@@ -75,13 +75,12 @@ const { applyChange } = app.ledger;
 	}
 
 	function removeEntry(transaction: Transaction): Promise<void> {
-return saveAndClose({
-change: (ledger) => deleteTransaction(ledger, transaction),
-undoChange: (ledger) => restoreTransaction(ledger, transaction),
+		return saveAndClose({
+			change: (ledger) => deleteTransaction(ledger, transaction),
+			undoChange: (ledger) => restoreTransaction(ledger, transaction),
 			message: t('log.deleted', {
 				amount: formatMoney(transaction.amount, transaction.currency),
 			}),
-			
 		});
 	}
 

@@ -5,11 +5,11 @@ import { QueryFallback } from '@/components/ui/query-fallback';
 import { Sheet } from '@/components/ui/sheet';
 import { listHoldings } from '@/core/portfolio/holdings';
 import { useHead, useLedgerQuery } from '@/hooks/use-ledger';
+import { useRateTable } from '@/hooks/use-rate-table';
 import { useI18n } from '@/i18n/use-i18n';
 
 import { AssetSheet } from './asset-sheet';
 import { AutomaticHoldingSheet } from './automatic-holding-sheet';
-import { useRateTable } from '@/hooks/use-rate-table';
 
 /** Edits the holding `id` or, without an id, adds an asset. */
 export function HoldingSheet({ id }: { id: string | undefined }): ReactElement {

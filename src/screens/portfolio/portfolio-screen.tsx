@@ -16,6 +16,7 @@ import {
 import type { Head } from '@/core/records/head';
 import { useApp } from '@/hooks/use-app';
 import { useHead, useLedgerQuery } from '@/hooks/use-ledger';
+import { useRateTable } from '@/hooks/use-rate-table';
 import { useI18n } from '@/i18n/use-i18n';
 import { reportBackgroundError } from '@/store/background-error';
 
@@ -23,7 +24,6 @@ import { ArchivedAssets } from './archived-assets';
 import { HoldingList } from './holding-list';
 import { NoAssetsState } from './no-assets-state';
 import { TrendSection } from './trend-section';
-import { useRateTable } from '@/hooks/use-rate-table';
 
 /** Checks on focus and then each minute whether a price refresh is due. */
 function usePriceRefresh(): void {

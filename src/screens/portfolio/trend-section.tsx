@@ -10,12 +10,12 @@ import { sumHoldings, type Holding } from '@/core/portfolio/holdings';
 import { DEFAULT_TREND_OPTIONS, getTrend } from '@/core/portfolio/overview';
 import type { Head } from '@/core/records/head';
 import { useLedgerQuery } from '@/hooks/use-ledger';
+import { useRateTable } from '@/hooks/use-rate-table';
 import { useI18n } from '@/i18n/use-i18n';
 
 import { getHoldingName } from './holding-labels';
 import { RangeSelector } from './range-selector';
 import { TrendReadout, type SelectionState } from './trend-readout';
-import { useRateTable } from '@/hooks/use-rate-table';
 
 type TrendSectionProps = {
 	head: Head;

@@ -9,6 +9,7 @@ import type { Asset } from '@/core/records/holdings';
 import { useAllowances } from '@/hooks/use-allowances';
 import { useApp } from '@/hooks/use-app';
 import { useAppForm, type AppForm } from '@/hooks/use-app-form';
+import { useSaveAndClose } from '@/hooks/use-save-and-close';
 import { useI18n } from '@/i18n/use-i18n';
 import { refreshRatesInUse } from '@/store/rate-effects';
 
@@ -18,7 +19,6 @@ import {
 	type AssetDraft,
 	type AssetValues,
 } from './asset-values';
-import { useSaveAndClose } from '@/hooks/use-save-and-close';
 
 export type AssetForm = AppForm<AssetValues> & { archive: () => void };
 
@@ -34,7 +34,7 @@ export function useAssetForm(head: Head, stored: Asset | undefined): AssetForm {
 	const localizer = useI18n();
 	const { t } = localizer;
 	const navigation = useNavigation();
-const saveAndClose = useSaveAndClose();
+	const saveAndClose = useSaveAndClose();
 	const { canFetchPrices } = useAllowances();
 	const [id] = useState(() => stored?.id ?? app.services.createId());
 
@@ -52,11 +52,10 @@ const saveAndClose = useSaveAndClose();
 	}
 
 	function archiveStoredAsset(): Promise<void> {
-return saveAndClose({
-change: (ledger) => archiveAsset(ledger, id),
-undoChange: (ledger) => unarchiveAsset(ledger, id),
+		return saveAndClose({
+			change: (ledger) => archiveAsset(ledger, id),
+			undoChange: (ledger) => unarchiveAsset(ledger, id),
 			message: t('portfolio.archive.done'),
-			
 		});
 	}
 

@@ -13,6 +13,7 @@ import { RateField } from '@/components/forms/rate-field';
 import { SelectRow } from '@/components/forms/select-row';
 import { SwitchRow } from '@/components/forms/switch-row';
 import { TextField } from '@/components/forms/text-field';
+import { MissingRecordSheet } from '@/components/missing-record-sheet';
 import { IconButton } from '@/components/ui/button';
 import { Footnote } from '@/components/ui/footnote';
 import { Row } from '@/components/ui/row';
@@ -30,7 +31,6 @@ import { isStartUndecided } from './item-values';
 import { ScheduleRows } from './schedule-rows';
 import { useItemForm } from './use-item-form';
 import { useItemPreview } from './use-item-preview';
-import { MissingRecordSheet } from '@/components/missing-record-sheet';
 
 function ReserveRow({ plan, currency }: { plan: ReservePlan; currency: Currency }): ReactElement {
 	const { t, formatMoney } = useI18n();

@@ -13,6 +13,7 @@ import { useApp } from '@/hooks/use-app';
 import { useAppForm, type AppForm } from '@/hooks/use-app-form';
 import { useMarketRate } from '@/hooks/use-market-rate';
 import { usePremiumGate } from '@/hooks/use-premium-gate';
+import { useSaveAndClose } from '@/hooks/use-save-and-close';
 import { useI18n } from '@/i18n/use-i18n';
 import { createChangeContext } from '@/store/ledger/ledger-store';
 
@@ -25,7 +26,6 @@ import {
 	type ItemDraft,
 	type ItemValues,
 } from './item-values';
-import { useSaveAndClose } from '@/hooks/use-save-and-close';
 
 export type ItemForm = AppForm<ItemValues> & {
 	suggestedRate: SuggestedRate | undefined;
@@ -55,7 +55,7 @@ export function useItemForm(
 	const { ledger: store, services, toasts } = useApp();
 	const { canAddRecurringItem } = useAllowances();
 	const requirePremium = usePremiumGate();
-const saveAndClose = useSaveAndClose();
+	const saveAndClose = useSaveAndClose();
 	const { mainCurrency } = head.settings;
 	const [defaultValues] = useState(() =>
 		stored
@@ -104,10 +104,9 @@ const saveAndClose = useSaveAndClose();
 		await store.catchUp();
 		const snapshot = await store.readLedger((ledger) => createDeletionSnapshot(ledger, id));
 		await saveAndClose({
-change: (ledger) => deleteRecurringItem(ledger, id),
-undoChange: (ledger, context) => restoreRecurringItem(ledger, snapshot, context),
+			change: (ledger) => deleteRecurringItem(ledger, id),
+			undoChange: (ledger, context) => restoreRecurringItem(ledger, snapshot, context),
 			message: t('recurring.deleted', { name }),
-			
 		});
 	}
 

@@ -5,9 +5,8 @@ import { useCallback, type ReactElement } from 'react';
 import { LinkRow } from '@/components/ui/row';
 import { getRunway } from '@/core/runway/runway';
 import { useLedgerQuery } from '@/hooks/use-ledger';
-import { useI18n } from '@/i18n/use-i18n';
-
 import { useRateTable } from '@/hooks/use-rate-table';
+import { useI18n } from '@/i18n/use-i18n';
 
 /** Daily's runway line. The row is rendered while its months load, so the layout does not shift. */
 export function RunwayRow(): ReactElement {

@@ -8,9 +8,9 @@ import type { Currency } from '@/core/money';
 import { listHoldings, type Holding } from '@/core/portfolio/holdings';
 import { computeRunway, getRunwayInputs, type RunwayInputs } from '@/core/runway/runway';
 import { useLedgerQuery } from '@/hooks/use-ledger';
+import { useRateTable } from '@/hooks/use-rate-table';
 import { useI18n } from '@/i18n/use-i18n';
 
-import { useRateTable } from '@/hooks/use-rate-table';
 import { AverageSection } from './average-section';
 import { IncludedHoldings } from './included-holdings';
 import { RunwayHeadline } from './runway-headline';

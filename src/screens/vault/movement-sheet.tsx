@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { ClosedMovementSheet } from '@/components/closed-movement-sheet';
+import { MissingRecordSheet } from '@/components/missing-record-sheet';
 import { getEntryRate } from '@/core/market/exchange-rates';
 import type { VaultMovement } from '@/core/records/holdings';
 import { getCatchUpDeposit } from '@/core/vault/goal';
@@ -11,7 +12,6 @@ import { useI18n } from '@/i18n/use-i18n';
 
 import { MovementForm } from './movement-form';
 import { VaultMovementRow } from './movement-row';
-import { MissingRecordSheet } from '@/components/missing-record-sheet';
 
 type NewVaultMovementSheetProps = {
 	type: VaultMovement['type'];

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { CurrencyRow } from '@/components/forms/currency-picker';
 import { FormFooter } from '@/components/forms/form-footer';
 import { TextField } from '@/components/forms/text-field';
+import { MissingRecordSheet } from '@/components/missing-record-sheet';
 import { closeScreen } from '@/components/ui/close-screen';
 import { Footnote } from '@/components/ui/footnote';
 import { Row } from '@/components/ui/row';
@@ -26,7 +27,6 @@ import { useAppForm } from '@/hooks/use-app-form';
 import { useHead } from '@/hooks/use-ledger';
 import { useSaveAndClose } from '@/hooks/use-save-and-close';
 import { useI18n } from '@/i18n/use-i18n';
-import { MissingRecordSheet } from '@/components/missing-record-sheet';
 
 /** Most wallets are foreign, so a new one starts in a currency other than the main one. */
 function getDefaultCurrency({ recentCurrencies, settings }: Head): Currency {
