@@ -1,6 +1,6 @@
 import type { CategoryIconName } from './category-icons';
 
-/** The SF Symbol that stands for each category icon in widgets, Siri and the watch. */
+/** The SF Symbol for each category icon in widgets, Siri and the watch. */
 const CATEGORY_SYMBOLS: Record<CategoryIconName, string> = {
 	'shopping-basket': 'basket',
 	'bus-front': 'bus',

@@ -12,7 +12,7 @@ import {
 import type { Head } from './records/head';
 import { RuleError } from './rule-error';
 
-/** Leaves room to sum many converted amounts within a safe integer. */
+/** Keeps the sum of many converted amounts within a safe integer. */
 const MAX_CONVERTED_MINOR = 1e14;
 const MAX_RECENT_CURRENCIES = 8;
 

@@ -16,7 +16,7 @@ export type QueryState<Result> = {
 	retry: () => void;
 };
 
-/** A screen that is out of sight keeps its ledger until it is focused, so it never slows a save. */
+/** An unfocused screen keeps its ledger until it is focused, so it never slows a save. */
 function useFocusedLedger(): Ledger {
 	const store = useApp().ledger;
 	const navigation = useNavigation();

@@ -28,7 +28,7 @@ export function setUpDriveFixture() {
 		const googleUrl = `${backend.standInUrl}/google`;
 		const google = createAccountClient(googleUrl, randomUUID());
 		const secureStorage = createMemorySecureStorage();
-		/** Each call stands for one launch of the app on the same phone. */
+		/** Each call simulates one launch of the app on the same phone. */
 		const createCloud = (overrides: Partial<DriveSessionOptions> = {}) =>
 			createDriveStorage({
 				backendUrl: backend.backendUrl,

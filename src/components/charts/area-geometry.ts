@@ -2,7 +2,7 @@ import type { Day } from '@/core/calendar';
 import type { Minor } from '@/core/money';
 
 export const AREA_CHART_HEIGHT = 148;
-/** Leaves room for the stroke and the cursor's dot above the highest point. */
+/** Padding for the stroke and the cursor's dot above the highest point. */
 const TOP_INSET = 10;
 /** Keeps some fill under the lowest point. */
 const BOTTOM_INSET = 20;

@@ -16,7 +16,7 @@ type ExpandableRowProps = {
 	renderPicker: (collapse: () => void) => ReactNode;
 };
 
-/** A row that opens its picker in place, so that no sheet opens on a sheet. */
+/** A row that opens its picker inline, so that no sheet opens on a sheet. */
 export function ExpandableRow({
 	label,
 	value,

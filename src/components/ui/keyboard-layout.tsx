@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
-/** Room under the focused field for its error message. */
+/** Margin under the focused field for its error message. */
 const FIELD_CLEARANCE = 56;
 const CONTENT_END_PADDING = 32;
 
@@ -13,7 +13,7 @@ type KeyboardLayoutProps = {
 	scrollable?: boolean;
 };
 
-/** Scrolling content above a footer that rides on the keyboard. Nothing else moves for the keyboard. */
+/** Scrolling content above a footer that is anchored to the keyboard's top edge. */
 export function KeyboardLayout({
 	children,
 	footer,

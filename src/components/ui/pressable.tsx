@@ -27,7 +27,7 @@ type PressableProps = NativePressableProps & {
 	isRepeatable?: boolean;
 };
 
-/** Ignores the second half of a double tap, which would land on whatever the first one revealed. */
+/** Ignores the second press of a double tap, which could activate a newly rendered control. */
 export function Pressable({ onPress, isRepeatable, ...props }: PressableProps): ReactElement {
 	function handlePress(event: GestureResponderEvent): void {
 		if (!detectDoubleTap(event) || isRepeatable) onPress?.(event);

@@ -27,7 +27,7 @@ type SheetProps = {
 	action?: ReactNode;
 	/** Stays visible above the keyboard; usually a `FormFooter`. */
 	footer?: ReactNode;
-	/** With unsaved input, a stray tap, swipe or back press does not close the sheet. */
+	/** With unsaved input, a backdrop tap, swipe or back press does not close the sheet. */
 	isDirty?: boolean;
 };
 

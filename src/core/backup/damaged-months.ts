@@ -1,4 +1,4 @@
-/** The two ways out of a damaged month file: take the month from a backup, or give it up. */
+/** Recovers from a damaged month file by restoring the month from a backup or discarding it. */
 import { getDayInMonth, type Month } from '../calendar';
 import {
 	EMPTY_MONTH,

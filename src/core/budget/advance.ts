@@ -35,8 +35,8 @@ function advanceWithinPeriod(ledger: Ledger, targetDay: Day, context: ChangeCont
 	return freezeFundedDays(next, buildPeriodBudget(next, period), { firstDay, lastDay });
 }
 
-/** Nothing is deleted: later days get their fund afresh when they are reached again. */
-function moveBack(ledger: Ledger, targetDay: Day): Ledger {
+/** Nothing is deleted: the funds of later days are recomputed when they are reached again. */
+function rewindToDay(ledger: Ledger, targetDay: Day): Ledger {
 	const { head } = ledger;
 	return updateHead(ledger, {
 		currentDay: targetDay,
@@ -70,7 +70,7 @@ export function getLastReachableDay(ledger: Ledger, day: Day): Day {
 export function advanceToDay(ledger: Ledger, targetDay: Day, context: ChangeContext): Ledger {
 	const { head } = ledger;
 	if (targetDay === head.currentDay || isBeforeSetup(head, targetDay)) return ledger;
-	if (targetDay < head.currentDay) return moveBack(ledger, targetDay);
+	if (targetDay < head.currentDay) return rewindToDay(ledger, targetDay);
 
 	requireMonths(
 		ledger,

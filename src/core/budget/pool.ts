@@ -135,12 +135,12 @@ function sumParts(budget: PeriodBudget, includesDay: (day: Day) => boolean): Poo
 	return total;
 }
 
-/** Returns the parts as they stand at the midnight that starts `day`. */
+/** Returns the parts as of the midnight that starts `day`. */
 export function getPartsBefore(budget: PeriodBudget, day: Day): PoolParts {
 	return sumParts(budget, (candidate) => candidate < day);
 }
 
-/** Returns the parts as they stand at the end of `day`. */
+/** Returns the parts as of the end of `day`. */
 export function getPartsThrough(budget: PeriodBudget, day: Day): PoolParts {
 	return sumParts(budget, (candidate) => candidate <= day);
 }

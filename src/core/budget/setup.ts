@@ -32,7 +32,7 @@ function getRemainingDaysShare(budget: PeriodBudget, day: Day): Minor {
 	return divideRoundingDown(getUnadjustedPool(budget) * daysLeft, countDays(budget.period));
 }
 
-/** A typed starting balance still stands; a prefilled one follows income and bills. */
+/** A typed starting balance is preserved; a prefilled one follows income and bills. */
 function updateStartingBalance(previous: Ledger, ledger: Ledger): Ledger {
 	const { statedBalance } = ledger.head;
 	const budget = buildCurrentBudget(ledger);

@@ -64,7 +64,7 @@ export function isInStatedBalance(head: Head, record: { day: Day; createdAt: str
 	return record.day <= statedBalance.day && record.createdAt < statedBalance.createdAt;
 }
 
-/** Cancels `poolChange` in the stated balance's adjustment, so that the balance still stands. */
+/** Cancels `poolChange` in the stated balance's adjustment, so that the balance is preserved. */
 export function offsetStatedBalance(ledger: Ledger, poolChange: Minor): Ledger {
 	const { statedBalance } = ledger.head;
 	if (poolChange === 0 || !statedBalance) return ledger;

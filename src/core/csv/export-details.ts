@@ -1,4 +1,4 @@
-/** Reads the columns that only the app's own export has. A cell edited out of shape is ignored. */
+/** Reads the columns that only the app's own export has. A malformed cell is ignored. */
 import { convertToMinor } from '../money';
 import { currencySchema, decimalSchema, idSchema } from '../records/fields';
 import { spreadSchema } from '../records/month';

@@ -70,7 +70,7 @@ function proposeAmountsByName(columns: readonly ColumnSample[]): ColumnMapping |
 	);
 	if (amount) return { amount: amount.index };
 	if (debit || credit) return { debit: debit?.index, credit: credit?.index };
-	// A named column without one readable amount must not give way to some other number.
+	// A named column takes precedence over other numeric columns even if no cell parses.
 	const [unreadable] = listNamedColumns(columns, 'amount');
 	return unreadable && { amount: unreadable.index };
 }

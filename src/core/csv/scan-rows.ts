@@ -1,4 +1,4 @@
-/** The first pass over a table: everything that one row tells without knowing the others. */
+/** The first pass over a table: parses each row independently of the file's format. */
 import { isZeroAmount, parseAmountCell, type AmountCell } from './amount-cell';
 import { parseDateCell, type DateCell } from './date-cell';
 import {

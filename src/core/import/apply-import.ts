@@ -61,7 +61,7 @@ export function undoImport(ledger: Ledger, batch: ImportBatch): Ledger {
 		for (const transaction of getMonthRecords(ledger, month).transactions) {
 			if (transaction.historyOnly || !isFromBatch(transaction, batch)) continue;
 			assertDayOpen(ledger.head, transaction.day);
-			// A single deletion keeps a balance that was stated since the import standing.
+			// A single deletion preserves a balance that was stated since the import.
 			if (isInStatedBalance(ledger.head, transaction))
 				next = deleteTransaction(next, transaction);
 		}

@@ -1,4 +1,4 @@
-/** The records that a bank row may stand for, and that must not be counted a second time. */
+/** The records that a bank row may duplicate, and that must not be counted a second time. */
 import type { Day, DayRange } from '../calendar';
 import { mapInChunks, type ProgressReporter } from '../csv/progress';
 import { listRecords, type Ledger } from '../ledger/ledger';

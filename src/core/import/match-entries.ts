@@ -1,5 +1,5 @@
 /**
- * Pairs a file's entries with existing records, surest rule first. A record matches at most one
+ * Pairs a file's entries with existing records, strictest rule first. A record matches at most one
  * entry: of two identical rows of 3.20 and one logged coffee, one row is new.
  */
 import { addDays, getMonthOfDay } from '../calendar';

@@ -17,7 +17,7 @@ import type { Converter } from './converter';
 /** In minor units of whichever of the two currencies has the larger unit. */
 const MAX_ROUNDING_DIFFERENCE = 100;
 
-/** A typed balance still stands when the entries that it includes take their own amount. */
+/** A typed balance is preserved when the entries that it includes take their own amount. */
 export function reconcileStatedBalance(
 	original: Ledger,
 	converted: Ledger,

@@ -12,7 +12,7 @@ import {
 } from '../money';
 import type { Asset } from '../records/holdings';
 
-/** Leaves room to sum many holdings within a safe integer of minor units. */
+/** Keeps the sum of many holdings within a safe integer of minor units. */
 const MAX_MAJOR_UNITS = 1e12;
 
 /** An unrounded value. */

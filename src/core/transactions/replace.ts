@@ -1,4 +1,4 @@
-/** The one place that adds, replaces or removes a transaction and checks what that affects. */
+/** Adds, replaces or removes a transaction, and validates its period and wallet. */
 import { assertDayOpen } from '../budget/periods';
 import { getSpreadShare } from '../budget/spreads';
 import { isInStatedBalance, offsetStatedBalance } from '../budget/stated-balance';

@@ -16,7 +16,7 @@ import { useI18n, type Localizer } from '@/i18n/use-i18n';
 import { listCalendarWeeks } from './calendar-weeks';
 import { DayCounts, OUTCOME_ICONS, type DayOutcome } from './day-counts';
 
-/** Seven columns leave no room for larger text. */
+/** Larger text would overflow the seven columns. */
 const MAX_FONT_SCALE = 1.6;
 
 const CELL_BACKGROUNDS = { under: 'bg-tint', over: 'bg-band', notLogged: '', today: 'bg-accent' };

@@ -10,7 +10,7 @@ import { QuestionsStep } from './questions-step';
 import { ResultStep } from './result-step';
 import { ReviewSteps } from './review-steps';
 
-/** Stops any work in progress. After an import, Undo stays within reach on the next screen. */
+/** Stops any work in progress. After an import, Undo remains available on the next screen. */
 async function endSession(app: AppCore, session: ImportSession): Promise<void> {
 	await session.closeFile();
 	if (!session.getState().savedBatch) return;

@@ -16,7 +16,7 @@ type TaskFooterProps = ComponentProps<typeof FormFooter> & {
 	activity: 'reading' | 'saving';
 };
 
-/** A step's main button, which gives way to a progress bar while its task runs. */
+/** A step's main button, replaced by a progress bar while its task runs. */
 export function TaskFooter({ tasks, activity, ...footerProps }: TaskFooterProps): ReactElement {
 	const { t, formatPercent } = useI18n();
 	const percent = useStore(tasks, (state) => state.percent);

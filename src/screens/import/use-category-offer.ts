@@ -9,7 +9,7 @@ import { getCategoryName } from '@/i18n/labels';
 import { useI18n } from '@/i18n/use-i18n';
 
 export type CategoryOffer = {
-	/** The file's categories that the user lacks and has room for. */
+	/** The file's categories that the user lacks, up to the category limit. */
 	names: string[];
 	/** The number of missing categories beyond `names`. */
 	excessCount: number;

@@ -86,7 +86,7 @@ function RateStep({ head, currency, onChangeCurrency }: RateStepProps): ReactEle
 
 export function MainCurrencyScreen(): ReactElement {
 	const { t } = useI18n();
-	// The head as it was on opening, so that the form stays in place while the screen closes.
+	// The head as it was on opening, so that the form stays mounted while the screen closes.
 	const [head] = useState(useHead());
 	const [currency, setCurrency] = useState(head.settings.mainCurrency);
 

@@ -23,9 +23,9 @@ export type ItemValues = {
 	currency: Currency;
 	rate: string | null;
 	frequency: Frequency;
-	/** The due day of a monthly item. Null stands for the default in `getSchedule`. */
+	/** The due day of a monthly item. Null selects the default in `getSchedule`. */
 	dayOfMonth: number | null;
-	/** The next due date of any other item. Null stands for the default in `getSchedule`. */
+	/** The next due date of any other item. Null selects the default in `getSchedule`. */
 	day: Day | null;
 	/** Null until the user has answered. */
 	includesPassedDueDays: boolean | null;
@@ -70,7 +70,7 @@ export function getStoredItemValues(item: RecurringItem, formatter: Formatter): 
 	};
 }
 
-/** A bill that is set aside defaults to one interval ahead, so that it never lands on today whole. */
+/** A reserved bill defaults to one interval after `today`, so that its amount is split into shares. */
 function getDefaultDueDay({ kind, frequency }: ItemValues, today: Day): Day {
 	if (!isReservedBill({ kind, frequency })) return today;
 	return shiftDueDay({ frequency, dayOfMonth: getDayOfMonth(today) }, today, 1);

@@ -14,7 +14,7 @@ import type { RestoreFlow } from './use-restore-flow';
 
 type RestoreFlowScreenProps = { title: string; flow: RestoreFlow; children: ReactNode };
 
-/** A screen whose content gives way to a restore's progress and to its conflict choice. */
+/** A screen whose content is replaced by a restore's progress or its conflict choice. */
 export function RestoreFlowScreen({ title, flow, children }: RestoreFlowScreenProps): ReactElement {
 	const { t } = useI18n();
 	const { conflictingDocument, errorMessage } = flow;

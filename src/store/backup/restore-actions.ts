@@ -28,7 +28,7 @@ export type RestoreActions = {
 	restoreSafetyCopy(): Promise<void>;
 	/** Takes the damaged months from this install's latest copy. */
 	repairFromBackup(): Promise<void>;
-	/** Gives up the damaged months and rolled-back changes, so that backups can resume. */
+	/** Discards the damaged months and rolled-back changes, so that backups can resume. */
 	acceptDataLoss(): Promise<void>;
 };
 

@@ -51,13 +51,13 @@ describe('when the date moves back', () => {
 		expect(listDayRecords(scenario)).toHaveLength(2);
 	});
 
-	test('a later date gets its fund afresh', () => {
+	test('the fund of a later date is recomputed', () => {
 		const scenario = new Scenario().openOn('2027-06-02').openOn('2027-06-01');
 		scenario.saveEntry(40_00);
 		expect(scenario.openOn('2027-06-02').figures.fund).toBe(71_03);
 	});
 
-	test('postings and periods that lie ahead are kept out of sight', () => {
+	test('future postings and periods are retained but hidden', () => {
 		const scenario = new Scenario().openOn('2027-08-15').openOn('2027-06-02');
 		expect(
 			scenario

@@ -17,7 +17,7 @@ test('existing savings leave the budget alone', () => {
 	expect(new Scenario({ savings: 5000_00 }).openOn('2027-06-02').figures.pool).toBe(2100_00);
 });
 
-test('correcting income during set-up sets the fund afresh', () => {
+test('correcting income during set-up recomputes the fund', () => {
 	expect(new Scenario().saveItem('Salary', { amount: 3300_00 }).figures.fund).toBe(80_00);
 });
 
@@ -39,14 +39,14 @@ test('a prefilled starting balance follows a corrected income', () => {
 	).toBe(800_00);
 });
 
-test('a typed starting balance stands after a corrected income', () => {
+test('a typed starting balance is preserved after a corrected income', () => {
 	expect(
 		new Scenario({ balance: 500_00 }, '2027-06-21').saveItem('Salary', { amount: 3300_00 })
 			.figures.pool
 	).toBe(500_00);
 });
 
-test('a typed starting balance stands also when it equals the prefilled share', () => {
+test('a typed starting balance is preserved also when it equals the prefilled share', () => {
 	expect(
 		new Scenario({ balance: 700_00 }, '2027-06-21').saveItem('Salary', { amount: 3300_00 })
 			.figures.pool
@@ -61,7 +61,7 @@ test('a typed starting balance includes a posting that set-up replaced', () => {
 	expect(scenario.figures.balance).toBe(500_00);
 });
 
-test('correcting the pay day during set-up sets the fund afresh', () => {
+test('correcting the pay day during set-up recomputes the fund', () => {
 	const scenario = new Scenario({ bills: undefined });
 	expect(scenario.applyChange((ledger) => changePayDay(ledger, 11)).figures.fund).toBe(75_00);
 });

@@ -45,7 +45,7 @@ describe("today's figure", () => {
 		expect(scenario.figures).toMatchObject({ fund: 75_60, pendingChange: -24_40 });
 	});
 
-	test('a typed balance stands although it includes a revalued entry', () => {
+	test('a typed balance is preserved although it includes a revalued entry', () => {
 		const scenario = new Scenario();
 		scenario.saveEntry(100_00, { currency: 'USD', rateToMain: '0.7' });
 		scenario.applyChange((ledger, context) => correctBalance(ledger, 1000_00, context));

@@ -30,7 +30,7 @@ describe('the pool', () => {
 		expect(scenario.figures).toMatchObject({ fund: 70_00, balance: 2000_00 });
 	});
 
-	test('a stated balance stands when an earlier deposit is edited', () => {
+	test('a stated balance is preserved when an earlier deposit is edited', () => {
 		const deposit = moveVaultMoney(scenario, 100_00);
 		scenario
 			.openOn('2027-06-11')

@@ -175,7 +175,7 @@ describe('editing and deleting', () => {
 		expect(getWalletRate(scenario.head, WALLET_ID)).toBe('0.12');
 	});
 
-	test('a stated balance stands when an earlier budget transfer is deleted', () => {
+	test('a stated balance is preserved when an earlier budget transfer is deleted', () => {
 		const transfer = fundWallet({ affectsBudget: true });
 		scenario
 			.openOn('2027-06-11')
