@@ -12,9 +12,17 @@ type ChipProps = Pick<PressableProps, 'aria-label' | 'aria-expanded' | 'testID' 
 	trailingIcon?: LucideIcon;
 	/** Makes the chip a radio button. */
 	selected?: boolean;
+	isInHeader?: boolean;
 };
 
-export function Chip({ label, icon, trailingIcon, selected, ...props }: ChipProps): ReactElement {
+export function Chip({
+	label,
+	icon,
+	trailingIcon,
+	selected,
+	isInHeader,
+	...props
+}: ChipProps): ReactElement {
 	const tone = selected ? 'onAccent' : 'ink';
 	return (
 		<Pressable
@@ -24,7 +32,12 @@ export function Chip({ label, icon, trailingIcon, selected, ...props }: ChipProp
 			className={`min-h-11 min-w-11 max-w-64 flex-row items-center justify-center gap-1.5 rounded-full px-3.5 py-1 active:opacity-70 ${selected ? 'bg-accent' : 'bg-chip'}`}
 		>
 			{icon && <Icon icon={icon} tone={tone} size={16} />}
-			<Text variant={selected ? 'noteStrong' : 'note'} tone={tone} className="shrink">
+			<Text
+				variant={selected ? 'noteStrong' : 'note'}
+				tone={tone}
+				isInHeader={isInHeader}
+				className="shrink"
+			>
 				{label}
 			</Text>
 			{trailingIcon && <Icon icon={trailingIcon} tone={tone} size={16} />}

@@ -69,7 +69,7 @@ function SheetHeader({
 					</Text>
 				)}
 			</View>
-			<View className={`w-22 shrink-[100] items-end ${action ? 'min-w-11' : ''}`}>
+			<View className={`max-w-22 grow-[100] items-end ${action ? 'min-w-11' : ''}`}>
 				{action}
 			</View>
 		</View>

@@ -42,9 +42,9 @@ const MAX_HEADER_SCALE = 1.2;
 
 /** Browsers ignore `maxFontSizeMultiplier`. */
 function getWebHeaderClasses(variant: TextProps['variant']): string {
-	return variant === 'title'
-		? 'web:text-[min(1.375rem,26px)] web:leading-tight'
-		: 'web:text-[min(0.9375rem,18px)] web:leading-tight';
+	if (variant === 'title') return 'web:text-[min(1.375rem,26px)] web:leading-tight';
+	if (variant === 'note') return 'web:text-[min(0.8125rem,16px)] web:leading-tight';
+	return 'web:text-[min(0.9375rem,18px)] web:leading-tight';
 }
 
 export function Text({

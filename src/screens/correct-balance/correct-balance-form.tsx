@@ -63,7 +63,7 @@ export function CorrectBalanceForm({ head }: { head: Head }): ReactElement {
 		>
 			<Text className="px-5 py-2">
 				{t('onboarding.balance.description', {
-					date: formatDay(getCurrentPeriod(head).lastDay, 'long'),
+					date: formatDay(getCurrentPeriod(head).lastDay, 'short'),
 				})}
 			</Text>
 			<BalanceField

@@ -3,6 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Settings from 'lucide-react-native/icons/settings';
 import { useCallback, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { TransactionRow } from '@/components/transaction-row';
@@ -31,6 +32,8 @@ import { NoIncomeState } from './no-income-state';
 
 /** Daily is not virtualised; Expenses lists the rest. */
 const MAX_LISTED_ENTRIES = 20;
+const TITLE_CHARACTER_WIDTH = 12;
+const HEADER_CONTROLS_WIDTH = 122;
 
 type DailyData = {
 	today: { figures: TodayFigures; explanation: Explanation } | undefined;
@@ -101,6 +104,10 @@ export function DailyScreen(): ReactElement {
 	const query = useLedgerQuery(
 		useCallback((ledger) => getDailyData(ledger, isEvening), [isEvening])
 	);
+	const { width } = useWindowDimensions();
+	const longDate = formatDay(head.currentDay, 'long');
+	const fitsHeader = longDate.length * TITLE_CHARACTER_WIDTH <= width - HEADER_CONTROLS_WIDTH;
+	const date = fitsHeader ? longDate : formatDay(head.currentDay, 'weekdayShort');
 	const actions = (
 		<>
 			<IconButton
@@ -116,11 +123,7 @@ export function DailyScreen(): ReactElement {
 		</>
 	);
 	return (
-		<Screen
-			variant="tab"
-			title={capitalizeFirst(formatDay(head.currentDay, 'long'))}
-			actions={actions}
-		>
+		<Screen variant="tab" title={capitalizeFirst(date)} actions={actions}>
 			{query.data ? (
 				<DailyContent {...query.data} head={head} />
 			) : (

@@ -77,6 +77,7 @@ export function PortfolioScreen(): ReactElement {
 	const actions = (
 		<View className="flex-row items-center gap-1.5">
 			<Chip
+				isInHeader
 				label={currency}
 				aria-label={`${t('portfolio.currency.title')}: ${currency}`}
 				trailingIcon={ChevronDown}

@@ -15,7 +15,7 @@ import { Text } from '@/components/ui/text';
 import { useI18n } from '@/i18n/use-i18n';
 
 /** Tab labels keep their size, as the system's do; iOS shows them enlarged on a long press. */
-const LABEL_STYLE = { fontSize: 12, lineHeight: 16 };
+const LABEL_STYLE = { fontSize: 11, lineHeight: 16 };
 const ADD_BUTTON_STYLE = { boxShadow: '0 3px 8px rgba(0, 0, 0, 0.22)' };
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {

@@ -25,7 +25,7 @@ export const commonMessages: Translation<typeof english> = {
 	addNote: 'Notiz hinzufügen',
 	category: 'Kategorie',
 	currency: 'Währung',
-	mainCurrency: 'Hauptwährung',
+	mainCurrency: 'Haupt\u00ADwährung',
 	language: 'Sprache',
 	payDay: 'Zahltag',
 	bills: 'Fixkosten',
