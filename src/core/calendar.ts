@@ -85,6 +85,10 @@ export function getMonthRange(month: Month): DayRange {
 	return { firstDay: joinDay(month, 1), lastDay: getDayInMonth(month, 31) };
 }
 
+export function isSameYear(left: Day, right: Day): boolean {
+	return left.slice(0, 4) === right.slice(0, 4);
+}
+
 export function isDayInRange(day: Day, range: DayRange): boolean {
 	return day >= range.firstDay && day <= range.lastDay;
 }

@@ -1,4 +1,4 @@
-import { getLocalTime, type Day, type DayRange, type Month } from '@/core/calendar';
+import { getLocalTime, isSameYear, type Day, type DayRange, type Month } from '@/core/calendar';
 
 import { replaceNarrowSpaces } from './number-format';
 
@@ -64,7 +64,7 @@ export function createDateFormatter(locale: string): DateFormatter {
 	const formatTime: DateFormatter['formatTime'] = (time) =>
 		formatDateTime('2000-01-01', time, TIME_STYLE);
 	const formatNearbyDay: DateFormatter['formatNearbyDay'] = (day, today) =>
-		formatDay(day, day.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium');
+		formatDay(day, isSameYear(day, today) ? 'short' : 'medium');
 
 	return {
 		formatDay,

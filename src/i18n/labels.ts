@@ -1,7 +1,7 @@
 /** Text for records and refusals that several screens and surfaces share. */
 import type { TFunction } from 'i18next';
 
-import { countDaysBetween, type Day } from '@/core/calendar';
+import { countDaysBetween, isSameYear, type Day } from '@/core/calendar';
 import type { Category } from '@/core/records/budget';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/core/records/fields';
 import { RuleError } from '@/core/rule-error';
@@ -18,7 +18,7 @@ export function getRelativeDayLabel(day: Day, today: Day, { t, formatDay }: Loca
 	if (dayOffset === 0) return t('common.today');
 	if (dayOffset === -1) return t('common.yesterday');
 	if (dayOffset === 1) return t('common.tomorrow');
-	return formatDay(day, day.slice(0, 4) === today.slice(0, 4) ? 'weekdayShort' : 'medium');
+	return formatDay(day, isSameYear(day, today) ? 'weekdayShort' : 'medium');
 }
 
 /** Returns the message for a rejected change: the rule that refused it, or a failed save. */

@@ -10,6 +10,7 @@ import type { VaultMovement } from '../records/holdings';
 import type { Transaction, WalletMovement } from '../records/month';
 import { sumUnpostedAmounts } from '../recurring/item-amount';
 import { getPeriodReserves } from '../recurring/reserves';
+import { getCurrentPeriod } from './periods';
 import { listSpreadShares } from './spreads';
 
 /** Whether each part adds to the pool or takes from it. */
@@ -124,6 +125,10 @@ export function buildPeriodBudget(ledger: Ledger, period: Period): PeriodBudget 
 		}
 	}
 	return { period, opening, partsByDay };
+}
+
+export function buildCurrentBudget(ledger: Ledger): PeriodBudget {
+	return buildPeriodBudget(ledger, getCurrentPeriod(ledger.head));
 }
 
 function sumParts(budget: PeriodBudget, includesDay: (day: Day) => boolean): PoolParts {

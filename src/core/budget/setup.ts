@@ -6,9 +6,8 @@ import { countDays, isDayInRange, type Day } from '../calendar';
 import { updateHead, type Ledger } from '../ledger/ledger';
 import { divideRoundingDown, type Minor } from '../money';
 import { findDayRecord, freezeFunds } from './funds';
-import { getCurrentPeriod } from './periods';
 import {
-	buildPeriodBudget,
+	buildCurrentBudget,
 	getIncomeTotal,
 	getPartsBefore,
 	getPartsThrough,
@@ -17,10 +16,6 @@ import {
 	type PoolParts,
 } from './pool';
 import { offsetStatedBalance } from './stated-balance';
-
-function buildCurrentBudget(ledger: Ledger): PeriodBudget {
-	return buildPeriodBudget(ledger, getCurrentPeriod(ledger.head));
-}
 
 function getUnadjustedPool({ opening }: PeriodBudget): Minor {
 	return getPool(opening) - opening.startingBalance;

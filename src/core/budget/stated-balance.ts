@@ -16,8 +16,8 @@ import type { Head } from '../records/head';
 import type { Adjustment } from '../records/month';
 import { RuleError } from '../rule-error';
 import { findDayRecord } from './funds';
-import { assertDayOpen, getCurrentPeriod, listPeriodsToClose } from './periods';
-import { buildPeriodBudget, getPartsThrough, getPool } from './pool';
+import { assertDayOpen, listPeriodsToClose } from './periods';
+import { buildCurrentBudget, getPartsThrough, getPool } from './pool';
 
 export function saveAdjustment(ledger: Ledger, adjustment: Adjustment): Ledger {
 	return updateMonth(ledger, getMonthOfDay(adjustment.day), ({ adjustments }) => ({
@@ -27,7 +27,7 @@ export function saveAdjustment(ledger: Ledger, adjustment: Adjustment): Ledger {
 
 /** Returns what is left to spend until pay day, with bills set aside and today's entries counted. */
 export function getCurrentBalance(ledger: Ledger): Minor {
-	const budget = buildPeriodBudget(ledger, getCurrentPeriod(ledger.head));
+	const budget = buildCurrentBudget(ledger);
 	return getPool(getPartsThrough(budget, ledger.head.currentDay));
 }
 

@@ -7,9 +7,8 @@ import type { Ledger } from '../ledger/ledger';
 import { checkMinor, divideRoundingDown, type Minor } from '../money';
 import type { DayRecord } from '../records/month';
 import { findDayRecord } from './funds';
-import { getCurrentPeriod } from './periods';
 import {
-	buildPeriodBudget,
+	buildCurrentBudget,
 	getPartsThrough,
 	getPool,
 	getSpentOnDay,
@@ -38,8 +37,8 @@ export type TodayFigures = DayRecord & {
 /** Returns `undefined` while no fund exists. */
 export function getTodayFigures(ledger: Ledger): TodayFigures | undefined {
 	const { head } = ledger;
-	const period = getCurrentPeriod(head);
-	const budget = buildPeriodBudget(ledger, period);
+	const budget = buildCurrentBudget(ledger);
+	const { period } = budget;
 	const record = findDayRecord(ledger, head.currentDay);
 	if (!record || head.setupState === 'unfunded') return undefined;
 
